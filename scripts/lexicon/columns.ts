@@ -5,7 +5,7 @@ import { matchesSpelling } from "./transliteration";
 /** A row that breaks a rule of the format. The reader adds the file and line to `message`. */
 export class RowError extends Error {}
 
-const PART_OF_SPEECH_CODES = new Map<string, PartOfSpeech>([
+export const PART_OF_SPEECH_CODES = new Map<string, PartOfSpeech>([
   ["n", "noun"],
   ["v", "verb"],
   ["adj", "adjective"],
@@ -32,6 +32,7 @@ const ARABIC_LETTER_PATTERN = /[يكى]/;
 const PERSIAN_TERM_PATTERN = /^(?:[ء-غف-وپچژکگی \u200C]|\u064B|\u0654)+$/;
 const MISPLACED_ZWNJ_PATTERN = /(?:^|[ \u200C])\u200C|\u200C(?: |$)/;
 const ENGLISH_HEADWORD_PATTERN = /^[\p{Script=Latin}\d'][\p{Script=Latin}\d '.,&/+-]*$/u;
+const IPA_PATTERN = /^[pbtdkɡfvθðszʃʒhmnŋlrjwxiɪeæɑɒɔʊuʌɜəaoːˈˌ ]+$/;
 
 export function requireColumnCount(columns: string[], minimum: number, maximum: number): void {
   if (columns.length < minimum || columns.length > maximum) {
@@ -42,7 +43,7 @@ export function requireColumnCount(columns: string[], minimum: number, maximum: 
 
 export function parseList(column: string): string[] {
   return column
-    .split(",")
+    .split(/[,،]/)
     .map((item) => item.trim())
     .filter((item) => item !== "");
 }
@@ -126,4 +127,11 @@ export function parsePersianEquivalents(gloss: string, transliterationColumn: st
     throw new RowError(`repeated equivalent in "${gloss}"`);
   }
   return spellings.map((spelling, index) => parseTransliteratedTerm(spelling, transliterations[index]));
+}
+
+export function parseIpa(column: string): string {
+  if (!IPA_PATTERN.test(column)) {
+    throw new RowError(`"${column}" has a symbol outside the IPA notation in use`);
+  }
+  return column;
 }

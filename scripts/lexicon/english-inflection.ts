@@ -6,6 +6,10 @@ type SpellingRule = { ending: RegExp; replacements: string[]; example: string };
 const SPELLING_RULES: Record<SuffixKind, SpellingRule[]> = {
   s: [
     { ending: /([^aeiou]|qu)y$/, replacements: ["$1ies"], example: "studies" },
+    { ending: /(..)sis$/, replacements: ["$1ses"], example: "hypotheses" },
+    { ending: /(..)man$/, replacements: ["$1men", "$1mans"], example: "firemen" },
+    { ending: /(mach|poch|arch|tech)$/, replacements: ["$1s", "$1es"], example: "stomachs" },
+    { ending: /(quiz|whiz|fez)$/, replacements: ["$1zes"], example: "quizzes" },
     { ending: /(s|x|z|sh|ch)$/, replacements: ["$1es"], example: "boxes" },
     { ending: /([^aeiou]o)$/, replacements: ["$1s", "$1es"], example: "heroes" },
     { ending: /$/, replacements: ["s"], example: "books" },

@@ -1,7 +1,5 @@
+import type { TextRange } from "../../core/dictionary/types";
 import { listPossibleInflections } from "./english-inflection";
-
-/** Start and end offsets into a sentence. */
-export type TextRange = [start: number, end: number];
 
 const WORD_PATTERN = /[\p{L}\d]+/gu;
 const PLACEHOLDER_PATTERN = / (?:one's|someone's|oneself|someone|something)\b/g;

@@ -1,8 +1,12 @@
-import type { PartOfSpeech } from "../../core/dictionary/types";
+import { FORM_KINDS, type Accent, type FormKind, type IrregularVerb, type PartOfSpeech } from "../../core/dictionary/types";
 import {
   parseEnglishHeadword,
   parseEnglishText,
+  parseIpa,
   parseLabels,
+  parseList,
+  parsePersianTerm,
+  RowError,
   parseNote,
   parsePartOfSpeech,
   parsePersianEquivalents,
@@ -61,4 +65,93 @@ export function parseExampleRow(columns: string[]): ExampleRow {
     en: parseEnglishText(en),
     fa: parsePersianText(fa),
   };
+}
+
+export type PronunciationRow = {
+  headword: string;
+  us: string;
+  uk: string;
+  /** Pos codes or sense notes. Empty for the pronunciation of all other senses. */
+  appliesTo: string[];
+};
+
+export function parsePronunciationRow(columns: string[]): PronunciationRow {
+  requireColumnCount(columns, 3, 4);
+  const [headword, us, uk, appliesTo = ""] = columns;
+  return {
+    headword: parseEnglishHeadword(headword),
+    us: parseIpa(us),
+    uk: parseIpa(uk),
+    appliesTo: appliesTo === "" ? [] : appliesTo.split("; "),
+  };
+}
+
+export function parseIrregularVerbRow(columns: string[]): IrregularVerb {
+  requireColumnCount(columns, 4, 4);
+  const [base, past, pastParticiple, note] = columns;
+  return {
+    base: parseEnglishHeadword(base),
+    past: parseList(past).map(parseEnglishHeadword),
+    pastParticiple: parseList(pastParticiple).map(parseEnglishHeadword),
+    note: parseEnglishText(note),
+  };
+}
+
+export type IrregularFormRow = { form: string; lemma: string; kind: FormKind };
+
+export function parseIrregularFormRow(columns: string[]): IrregularFormRow {
+  requireColumnCount(columns, 3, 3);
+  const [form, lemma, kindName] = columns;
+  const kind = FORM_KINDS.find((candidate) => candidate === kindName);
+  if (!kind) {
+    throw new RowError(`unknown form kind "${kindName}"`);
+  }
+  return { form: parseEnglishHeadword(form), lemma: parseEnglishHeadword(lemma), kind };
+}
+
+export type SpellingRow = { variant: string; standard: string };
+
+export function parseSpellingRow(columns: string[], parseWord: (column: string) => string): SpellingRow {
+  requireColumnCount(columns, 2, 2);
+  return { variant: parseWord(columns[0]), standard: parseWord(columns[1]) };
+}
+
+export type PersianVerbRow = {
+  infinitive: string;
+  presentStems: string[];
+  spokenPresentStems: string[];
+  spokenPastStems: string[];
+};
+
+export function parsePersianVerbRow(columns: string[]): PersianVerbRow {
+  requireColumnCount(columns, 2, 4);
+  const [infinitive, presentStems, spokenPresentStems = "", spokenPastStems = ""] = columns;
+  return {
+    infinitive: parsePersianTerm(infinitive),
+    presentStems: parseList(presentStems).map(parsePersianTerm),
+    spokenPresentStems: parseList(spokenPresentStems).map(parsePersianTerm),
+    spokenPastStems: parseList(spokenPastStems).map(parsePersianTerm),
+  };
+}
+
+export type ClipRow = {
+  headword: string;
+  accent: Accent;
+  sha256: string;
+  downloadUrl: string;
+  author: string;
+  license: string;
+  sourceUrl: string;
+};
+
+export function parseClipRow(columns: string[]): ClipRow {
+  requireColumnCount(columns, 7, 7);
+  const [headword, accent, sha256, downloadUrl, author, license, sourceUrl] = columns;
+  if (accent !== "us" && accent !== "uk") {
+    throw new RowError(`unknown accent "${accent}"`);
+  }
+  if (!/^[\da-f]{64}$/.test(sha256)) {
+    throw new RowError(`invalid SHA-256 "${sha256}"`);
+  }
+  return { headword, accent, sha256, downloadUrl, author, license, sourceUrl };
 }

@@ -53,3 +53,8 @@ export function matchesSpelling(transliteration: string, spelling: string): bool
 
   return TRANSLITERATION_PATTERN.test(transliteration) && matchFrom(0, 0);
 }
+
+/** Transliterations that differ only in word breaks and glottal stops are the same reading. */
+export function getReadingKey(transliteration: string): string {
+  return transliteration.replace(/[ '-]/g, "");
+}

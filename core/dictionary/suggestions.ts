@@ -1,0 +1,100 @@
+import type { SqlDatabase } from "../sql-database";
+import { countEdits, measureTypingError } from "./edit-distance";
+import { switchLayout } from "./keyboard-layout";
+import { createLatinKey } from "./latin-key";
+import { cleanText, detectLanguage, normalizeKey } from "./normalization";
+import { JOIN_FIRST_SENSE, SUMMARY_COLUMNS } from "./schema";
+import { listBigramBitIndexes, listNearbyLetterMasks } from "./spelling-signature";
+import type { WordSummary } from "./types";
+import { removeDuplicateWords } from "./word";
+
+const MAXIMUM_SUGGESTION_COUNT = 5;
+const MAXIMUM_EDIT_COUNT = 2;
+const MAXIMUM_LOST_BIGRAM_COUNT = 2 * MAXIMUM_EDIT_COUNT;
+const MAXIMUM_CANDIDATE_COUNT = 80;
+
+// Costs are on the scale of measureTypingError.
+const COST_PER_RANK_DECADE = 0.22;
+const INFLECTION_COST = 0.05;
+const WRONG_LAYOUT_COST = 0.2;
+const LATIN_SPELLING_COST = 0.55;
+/** Words above this rank are all so common that their order says nothing about a slip. */
+const COMMON_RANK = 300;
+
+type CandidateRow = WordSummary & {
+  source: "spelling" | "layout" | "latin";
+  rank: number;
+  entryKey: string;
+  formKey: string | null;
+};
+
+/** `bigramBitIndexes` are integers computed from the query; the query text itself is bound. */
+function createCandidateSql(bigramBitIndexes: number[]): string {
+  const sharedBigramCount = bigramBitIndexes.map((index) => `(bigram_mask >> ${index} & 1)`).join(" + ");
+  return `
+    WITH added AS MATERIALIZED (SELECT value AS mask FROM json_each(?))
+    SELECT ${SUMMARY_COLUMNS}, hit.source, entry.frequency_rank AS rank, entry.norm_key AS entryKey,
+      hit.form_key AS formKey
+    FROM (
+      SELECT * FROM (
+        SELECT entry_id, 'spelling' AS source, form_key
+        FROM json_each(?) AS kept
+        CROSS JOIN added
+        CROSS JOIN spelling_signature ON letter_mask = kept.value | added.mask
+        WHERE key_length BETWEEN ? AND ?
+          AND ${sharedBigramCount} >= ${bigramBitIndexes.length - MAXIMUM_LOST_BIGRAM_COUNT}
+        ORDER BY ${sharedBigramCount} DESC, entry_id
+        LIMIT ${MAXIMUM_CANDIDATE_COUNT}
+      )
+      UNION ALL SELECT id, 'layout', NULL FROM entry WHERE norm_key = ?
+      UNION ALL SELECT entry_id, 'layout', form_key FROM word_form WHERE form_key = ?
+      UNION ALL SELECT entry_id, 'latin', NULL FROM latin_spelling WHERE latin_key = ?
+    ) AS hit
+    CROSS JOIN entry ON entry.id = hit.entry_id
+    ${JOIN_FIRST_SENSE}
+    WHERE NOT entry.is_offensive`;
+}
+
+function measureErrorCost({ source, entryKey, formKey }: CandidateRow, key: string): number {
+  if (source !== "spelling") {
+    return source === "layout" ? WRONG_LAYOUT_COST : LATIN_SPELLING_COST;
+  }
+  const intendedKey = formKey ?? entryKey;
+  if (countEdits(key, intendedKey) > MAXIMUM_EDIT_COUNT) {
+    return Infinity;
+  }
+  return measureTypingError(key, intendedKey) + (formKey === null ? 0 : INFLECTION_COST);
+}
+
+/**
+ * Lists the words that a query without matches probably meant: close spellings, the same keystrokes
+ * on the other keyboard layout, and Persian written in Latin letters.
+ */
+export async function suggestWords(database: SqlDatabase, query: string): Promise<WordSummary[]> {
+  const key = normalizeKey(query);
+  if (detectLanguage(key) === null) {
+    return [];
+  }
+
+  const { keptMasks, addedMasks } = listNearbyLetterMasks(key);
+  const layoutKey = normalizeKey(switchLayout(cleanText(query)));
+  const rows = await database.getAll<CandidateRow>(createCandidateSql(listBigramBitIndexes(key)), [
+    JSON.stringify(addedMasks),
+    JSON.stringify(keptMasks),
+    key.length - MAXIMUM_EDIT_COUNT,
+    key.length + MAXIMUM_EDIT_COUNT,
+    layoutKey,
+    layoutKey,
+    createLatinKey(query),
+  ]);
+
+  const rankedRows = rows
+    .map((row) => ({
+      row,
+      cost: measureErrorCost(row, key) + COST_PER_RANK_DECADE * Math.log10(row.rank + COMMON_RANK),
+    }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((left, right) => left.cost - right.cost)
+    .map(({ row: { lang, headword, pos, gloss } }) => ({ lang, headword, pos, gloss }));
+  return removeDuplicateWords(rankedRows).slice(0, MAXIMUM_SUGGESTION_COUNT);
+}

@@ -1,0 +1,23 @@
+import type { DictionaryManifest, RecordingCredit } from "../../core/dictionary/manifest";
+import { groupBy } from "../collections";
+import type { Lexicon } from "../lexicon/read-lexicon";
+import type { ClipRow } from "../lexicon/rows";
+import type { DraftEntry } from "./draft-entry";
+
+function listRecordingCredits(clips: ClipRow[]): RecordingCredit[] {
+  return [...groupBy(clips, ({ author, license }) => `${author}\t${license}`).values()]
+    .map((group) => ({ author: group[0].author, license: group[0].license, clipCount: group.length }))
+    .sort((left, right) => right.clipCount - left.clipCount);
+}
+
+export function createManifest(version: string, entries: DraftEntry[], lexicon: Lexicon, clips: ClipRow[]): DictionaryManifest {
+  const countEntries = (lang: string): number =>
+    entries.filter((entry) => entry.lang === lang && !entry.isCrossReference).length;
+  return {
+    version,
+    englishEntryCount: countEntries("en"),
+    persianEntryCount: countEntries("fa"),
+    exampleCount: new Set(lexicon.examples.map(({ en }) => en)).size,
+    recordingCredits: listRecordingCredits(clips),
+  };
+}

@@ -1,0 +1,10 @@
+// Metro resolves an imported asset to its numeric id.
+declare module "*.db" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
