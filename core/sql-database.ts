@@ -10,7 +10,10 @@ export interface SqlDatabase {
 }
 
 /** Runs `task` in a transaction. The caller must not use `database` concurrently. */
-export async function runInTransaction(database: SqlDatabase, task: () => Promise<void>): Promise<void> {
+export async function runInTransaction(
+  database: SqlDatabase,
+  task: () => Promise<void>
+): Promise<void> {
   await database.execute("BEGIN IMMEDIATE");
   try {
     await task();

@@ -2,11 +2,24 @@ import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { buildDictionary } from "./dictionary/build";
-import { AUDIO_DIRECTORY, DATA_DIRECTORY, DATABASE_DIRECTORY, DATABASE_PATH, PROJECT_DIRECTORY } from "./paths";
+import {
+  AUDIO_DIRECTORY,
+  DATA_DIRECTORY,
+  DATABASE_DIRECTORY,
+  DATABASE_PATH,
+  PROJECT_DIRECTORY,
+} from "./paths";
 import { runCommand } from "./run-command";
 import { writeFileAtomically } from "./write-file";
 
-const INPUT_DIRECTORIES = ["data", "core/dictionary", "scripts/dictionary", "scripts/lexicon", "scripts/audio", "assets/audio"];
+const INPUT_DIRECTORIES = [
+  "data",
+  "core/dictionary",
+  "scripts/dictionary",
+  "scripts/lexicon",
+  "scripts/audio",
+  "assets/audio",
+];
 const INPUT_HASH_PATH = path.join(DATABASE_DIRECTORY, "inputs.sha256");
 
 function hashInputs(): string {
@@ -23,7 +36,10 @@ function hashInputs(): string {
 }
 
 function isCurrent(inputHash: string): boolean {
-  return [DATABASE_PATH, INPUT_HASH_PATH].every(fs.existsSync) && fs.readFileSync(INPUT_HASH_PATH, "utf8") === inputHash;
+  return (
+    [DATABASE_PATH, INPUT_HASH_PATH].every(fs.existsSync) &&
+    fs.readFileSync(INPUT_HASH_PATH, "utf8") === inputHash
+  );
 }
 
 // Progress goes to standard error, because `npm run lookup -- --json` runs this first.
@@ -32,14 +48,14 @@ runCommand(async () => {
   if (process.argv.includes("--if-stale") && isCurrent(inputHash)) {
     return;
   }
-  const { englishEntryCount, persianEntryCount } = await buildDictionary({
+  const { englishEntryCount, persianEntryCount, byteCount } = await buildDictionary({
     dataDirectory: DATA_DIRECTORY,
     audioDirectory: AUDIO_DIRECTORY,
     outputDirectory: DATABASE_DIRECTORY,
     reportProgress: console.error,
   });
   writeFileAtomically(INPUT_HASH_PATH, inputHash);
-  const megabytes = (fs.statSync(DATABASE_PATH).size / 1e6).toFixed(1);
+  const megabytes = (byteCount / 1e6).toFixed(1);
   console.error(
     `Built ${englishEntryCount} English and ${persianEntryCount} Persian entries ` +
       `(${megabytes} MB) in ${process.uptime().toFixed(0)} s`

@@ -1,4 +1,7 @@
-export function groupBy<Item>(items: Iterable<Item>, getKey: (item: Item) => string): Map<string, Item[]> {
+export function groupBy<Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => string
+): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);

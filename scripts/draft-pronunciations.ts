@@ -11,11 +11,19 @@ runCommand(async () => {
   const lexicon = readLexicon(DATA_DIRECTORY);
   const draftPronunciation = await createDrafter(lexicon.pronunciations);
   const knownHeadwords = new Set(
-    lexicon.pronunciations.filter(({ appliesTo }) => appliesTo.length === 0).map(({ headword }) => headword)
+    lexicon.pronunciations
+      .filter(({ appliesTo }) => appliesTo.length === 0)
+      .map(({ headword }) => headword)
   );
-  const irregularForms = listIrregularForms(lexicon).map(({ form }) => ({ headword: form, pos: "verb" as const }));
+  const irregularForms = listIrregularForms(lexicon).map(({ form }) => ({
+    headword: form,
+    pos: "verb" as const,
+  }));
 
-  const newRows = uniqueBy([...lexicon.englishSenses, ...irregularForms], ({ headword }) => headword)
+  const newRows = uniqueBy(
+    [...lexicon.englishSenses, ...irregularForms],
+    ({ headword }) => headword
+  )
     .filter(({ headword }) => !knownHeadwords.has(headword))
     .map(({ headword, pos }) => {
       const { us, uk } = draftPronunciation(headword, pos);
@@ -24,5 +32,7 @@ runCommand(async () => {
 
   const knownRows = readTsvLines(DATA_DIRECTORY, "pronunciations").map(({ columns }) => columns);
   writeAlphabeticalFiles(DATA_DIRECTORY, "pronunciations", [...knownRows, ...newRows]);
-  console.log(`Drafted ${newRows.length} pronunciations in data/pronunciations. Check them before committing.`);
+  console.log(
+    `Drafted ${newRows.length} pronunciations in data/pronunciations. Check them before committing.`
+  );
 });

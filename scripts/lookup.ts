@@ -22,7 +22,13 @@ async function lookUp(database: SqlDatabase, query: string): Promise<Lookup> {
 function formatJson({ query, results, suggestions, durationMs, entry }: Lookup): string {
   return JSON.stringify({
     query,
-    results: results.map(({ headword, lang, pos, gloss, matchType }) => ({ headword, lang, pos, gloss, matchType })),
+    results: results.map(({ headword, lang, pos, gloss, matchType }) => ({
+      headword,
+      lang,
+      pos,
+      gloss,
+      matchType,
+    })),
     suggestions: suggestions.map(({ headword, lang }) => ({ headword, lang })),
     durationMs,
     entry: entry && {
@@ -40,28 +46,50 @@ function formatJson({ query, results, suggestions, durationMs, entry }: Lookup):
 
 function formatText({ results, suggestions, entry }: Lookup): string {
   if (!entry) {
-    return ["No entry found", ...suggestions.map(({ headword }) => `  Did you mean ${headword}`)].join("\n");
+    return [
+      "No entry found",
+      ...suggestions.map(({ headword }) => `  Did you mean ${headword}`),
+    ].join("\n");
   }
   const verb = entry.irregularVerb;
   const otherMatches = results
     .slice(1)
-    .map((result) => (result.matchType === "inflected" ? describeForm([result.formKind], result.headword) : result.headword));
+    .map((result) =>
+      result.matchType === "inflected"
+        ? describeForm([result.formKind], result.headword)
+        : result.headword
+    );
   return [
     `${entry.headword}  ${entry.faPhonetic ?? `US /${entry.ipaUs}/  UK /${entry.ipaUk}/`}`,
-    ...entry.senses.map(({ pos, gloss, note }, index) => `  ${index + 1}. ${pos}  ${gloss}${note ? `  [${note}]` : ""}`),
-    ...(verb ? [`  ${verb.base} / ${verb.past.join(", ")} / ${verb.pastParticiple.join(", ")}: ${verb.note}`] : []),
+    ...entry.senses.map(
+      ({ pos, gloss, note }, index) =>
+        `  ${index + 1}. ${pos}  ${gloss}${note ? `  [${note}]` : ""}`
+    ),
+    ...(verb
+      ? [
+          `  ${verb.base} / ${verb.past.join(", ")} / ${verb.pastParticiple.join(", ")}: ${verb.note}`,
+        ]
+      : []),
     ...entry.examples.flatMap(({ en, fa }) => [`  > ${en}`, `    ${fa}`]),
     ...(otherMatches.length > 0 ? [`Also: ${otherMatches.join(", ")}`] : []),
   ].join("\n");
 }
 
 runCommand(async () => {
-  const { values, positionals } = parseArgs({ options: { json: { type: "boolean" } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { json: { type: "boolean" } },
+    allowPositionals: true,
+  });
   if (positionals.length === 0 && !values.json) {
-    throw new InputError("Usage: npm run lookup -- WORD, or npm run --silent lookup -- --json < QUERIES");
+    throw new InputError(
+      "Usage: npm run lookup -- WORD, or npm run --silent lookup -- --json < QUERIES"
+    );
   }
   const database = openNodeDatabase(DATABASE_PATH, { readonly: true });
-  const queries = positionals.length > 0 ? [positionals.join(" ")] : readline.createInterface({ input: process.stdin, crlfDelay: Infinity });
+  const queries =
+    positionals.length > 0
+      ? [positionals.join(" ")]
+      : readline.createInterface({ input: process.stdin, crlfDelay: Infinity });
   for await (const query of queries) {
     const lookup = await lookUp(database, query);
     console.log(values.json ? formatJson(lookup) : formatText(lookup));

@@ -14,7 +14,9 @@ function readRecording(filePath: string): AccelerationSample[] {
   return rows.map(({ text, lineNumber }, index) => {
     const values = text.split(",").map((value) => (value.trim() === "" ? NaN : Number(value)));
     if (values.length !== 3 || !values.every(Number.isFinite)) {
-      throw new InputError(`${filePath}:${lineNumber}: expected three numbers as x,y,z, found "${text}"`);
+      throw new InputError(
+        `${filePath}:${lineNumber}: expected three numbers as x,y,z, found "${text}"`
+      );
     }
     const [x, y, z] = values;
     return { x, y, z, timestampMs: index * SAMPLE_INTERVAL_MS };
@@ -31,7 +33,9 @@ runCommand(() => {
     const samples = readRecording(filePath);
     const triggerCount = findShakeTimes(samples).length;
     const minutes = (samples.length * SAMPLE_INTERVAL_MS) / 60_000;
-    console.log(`${path.basename(filePath)}: ${triggerCount} triggers in ${minutes.toFixed(2)} min`);
+    console.log(
+      `${path.basename(filePath)}: ${triggerCount} triggers in ${minutes.toFixed(2)} min`
+    );
     totalTriggerCount += triggerCount;
   }
   console.log(totalTriggerCount);

@@ -24,7 +24,8 @@ function measureDistance(typed: string, intended: string, costs: EditCosts): num
     const insertionCost = costs.getInsertionCost(typed, index);
     const row = [lastRow[0] + insertionCost];
     for (let column = 0; column < intended.length; column++) {
-      const substitutionCost = letter === intended[column] ? 0 : costs.getSubstitutionCost(letter, intended[column]);
+      const substitutionCost =
+        letter === intended[column] ? 0 : costs.getSubstitutionCost(letter, intended[column]);
       const isTransposed = letter === intended[column - 1] && typed[index - 1] === intended[column];
       row.push(
         Math.min(
@@ -96,6 +97,9 @@ const FIRST_LETTER_COST = 0.25;
 
 /** Weighs each edit by how unlikely it is as a slip. An ordinary slip costs about 1. */
 export function measureTypingError(typed: string, intended: string): number {
-  const changesFirstSound = typed[0] !== intended[0] && !shareGroup(PERSIAN_HOMOPHONES, typed[0], intended[0]);
-  return measureDistance(typed, intended, TYPING_COSTS) + (changesFirstSound ? FIRST_LETTER_COST : 0);
+  const changesFirstSound =
+    typed[0] !== intended[0] && !shareGroup(PERSIAN_HOMOPHONES, typed[0], intended[0]);
+  return (
+    measureDistance(typed, intended, TYPING_COSTS) + (changesFirstSound ? FIRST_LETTER_COST : 0)
+  );
 }

@@ -44,8 +44,15 @@ async function findHeadwords(database: SqlDatabase, spellings: string[]): Promis
  * Loads the entry spelt `headword`, or else the most frequent one with the same key, so that a
  * stored word still opens after a correction to its spacing or case.
  */
-export async function loadEntry(database: SqlDatabase, { lang, headword }: WordReference): Promise<Entry | null> {
-  const [row] = await database.getAll<{ json: string }>(ENTRY_SQL, [normalizeKey(headword), lang, headword]);
+export async function loadEntry(
+  database: SqlDatabase,
+  { lang, headword }: WordReference
+): Promise<Entry | null> {
+  const [row] = await database.getAll<{ json: string }>(ENTRY_SQL, [
+    normalizeKey(headword),
+    lang,
+    headword,
+  ]);
   if (!row) {
     return null;
   }
@@ -54,8 +61,14 @@ export async function loadEntry(database: SqlDatabase, { lang, headword }: WordR
   return { ...entry, linkedHeadwords: await findHeadwords(database, equivalents) };
 }
 
-export async function loadWordReference(database: SqlDatabase, entryId: number): Promise<WordReference> {
-  const [word] = await database.getAll<WordReference>("SELECT lang, headword FROM entry WHERE id = ?", [entryId]);
+export async function loadWordReference(
+  database: SqlDatabase,
+  entryId: number
+): Promise<WordReference> {
+  const [word] = await database.getAll<WordReference>(
+    "SELECT lang, headword FROM entry WHERE id = ?",
+    [entryId]
+  );
   if (!word) {
     throw new Error(`No entry has id ${entryId}`);
   }

@@ -11,7 +11,12 @@ function pairKeys(sourceRows: string[], targetRows: string[]): [string, string][
 
 // The additions are the shifted letters, and the keys that differ on the legacy Windows layout.
 const LATIN_TO_PERSIAN = new Map([...pairKeys(LATIN_ROWS, PERSIAN_ROWS), ["C", "ژ"], ["\\", "پ"]]);
-const PERSIAN_TO_LATIN = new Map([...pairKeys(PERSIAN_ROWS, LATIN_ROWS), ["ئ", "m"], ["آ", "h"], ["ژ", "c"]]);
+const PERSIAN_TO_LATIN = new Map([
+  ...pairKeys(PERSIAN_ROWS, LATIN_ROWS),
+  ["ئ", "m"],
+  ["آ", "h"],
+  ["ژ", "c"],
+]);
 
 /** Returns what the keystrokes of `text` would have typed on the other language's layout. */
 export function switchLayout(text: string): string {
@@ -20,5 +25,7 @@ export function switchLayout(text: string): string {
 }
 
 export function areAdjacentKeys(left: string, right: string): boolean {
-  return [...LATIN_ROWS, ...PERSIAN_ROWS].some((row) => row.includes(left + right) || row.includes(right + left));
+  return [...LATIN_ROWS, ...PERSIAN_ROWS].some(
+    (row) => row.includes(left + right) || row.includes(right + left)
+  );
 }

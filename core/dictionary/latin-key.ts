@@ -19,5 +19,8 @@ const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
 
 /** Returns one key for a transliteration ("dust") and its informal spellings ("doost", "doust"). */
 export function createLatinKey(text: string): string {
-  return SOUND_RULES.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), normalizeKey(text));
+  return SOUND_RULES.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    normalizeKey(text)
+  );
 }

@@ -19,7 +19,13 @@ function defineRules(
   partsOfSpeech: PartOfSpeech[],
   rules: [pattern: RegExp, replacement: string, example: string][]
 ): SuffixRule[] {
-  return rules.map(([pattern, replacement, example]) => ({ pattern, replacement, partsOfSpeech, kind, example }));
+  return rules.map(([pattern, replacement, example]) => ({
+    pattern,
+    replacement,
+    partsOfSpeech,
+    kind,
+    example,
+  }));
 }
 
 /** Suffix positions from the end of the word inward. A word has at most one suffix in each. */

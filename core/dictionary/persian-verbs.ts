@@ -18,7 +18,13 @@ const OBJECT_CLITICS = ["", "ش", "ت", "شون"];
 
 /** What follows the participle in "گفته‌ام", "گفته بودیم", "گفته باشد" and "گفته می‌شود". */
 const AUXILIARIES = [
-  "", "ام", "ای", "است", "ایم", "اید", "اند",
+  "",
+  "ام",
+  "ای",
+  "است",
+  "ایم",
+  "اید",
+  "اند",
   ...combine(["بود", "شد", "نشد", "میشد"], PAST_ENDINGS),
   ...combine(["باش", "شو", "میشو", "نمیشو"], PRESENT_ENDINGS),
   ...combine(["شده"], ["", "است", "اند", "بود"]),
@@ -52,7 +58,9 @@ function listKeysOfType(key: string, type: StemType): string[] {
   for (const ending of ENDINGS[type].filter((candidate) => key.endsWith(candidate))) {
     const body = key.slice(0, key.length - ending.length);
     for (let index = 0; index < body.length; index++) {
-      for (const prefix of PREFIXES[type].filter((candidate) => body.startsWith(candidate, index))) {
+      for (const prefix of PREFIXES[type].filter((candidate) =>
+        body.startsWith(candidate, index)
+      )) {
         for (const stem of listUnprefixedStems(body.slice(index + prefix.length), prefix)) {
           stemKeys.push(createStemKey(body.slice(0, index), stem, type));
         }

@@ -39,7 +39,9 @@ function sortByTypedSpelling(matches: SearchResult[], text: string): SearchResul
   const typedSpellings = listSpellings(text, trimmedText);
   const measureDistance = ({ headword }: SearchResult): number => {
     const spelling = cleanText(headword);
-    const index = listSpellings(spelling, spelling).findIndex((form, formIndex) => form === typedSpellings[formIndex]);
+    const index = listSpellings(spelling, spelling).findIndex(
+      (form, formIndex) => form === typedSpellings[formIndex]
+    );
     return index === -1 ? typedSpellings.length : index;
   };
   return [...matches].sort((left, right) => measureDistance(left) - measureDistance(right));
@@ -83,7 +85,10 @@ export async function searchEntries(database: SqlDatabase, query: string): Promi
 }
 
 /** Searches for `query`, and offers suggestions only when nothing matches. */
-export async function searchWithSuggestions(database: SqlDatabase, query: string): Promise<SearchOutcome> {
+export async function searchWithSuggestions(
+  database: SqlDatabase,
+  query: string
+): Promise<SearchOutcome> {
   const results = await searchEntries(database, query);
   const needsSuggestions = results.length === 0 && query.length <= MAXIMUM_QUERY_LENGTH;
   return { results, suggestions: needsSuggestions ? await suggestWords(database, query) : [] };

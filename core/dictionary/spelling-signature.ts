@@ -19,7 +19,11 @@ const LANGUAGE_FLAGS: Record<Language, number> = { en: 0, fa: 1 << 23 };
 /** A prime that keeps the mask within a six-byte SQLite integer. */
 const BIGRAM_BIT_COUNT = 47;
 
-function listLetterBits(key: string): { presentBits: number[]; absentBits: number[]; flag: number } {
+function listLetterBits(key: string): {
+  presentBits: number[];
+  absentBits: number[];
+  flag: number;
+} {
   const lang = detectLanguage(key) ?? "en";
   const presentBits: number[] = [];
   const absentBits: number[] = [];
@@ -37,7 +41,10 @@ export function createLetterMask(key: string): number {
 
 /** Lists the masks that have none, one or two of `bits`. */
 function listCombinations(bits: number[]): number[] {
-  return [0, ...bits.flatMap((bit, index) => [bit, ...bits.slice(index + 1).map((other) => bit | other)])];
+  return [
+    0,
+    ...bits.flatMap((bit, index) => [bit, ...bits.slice(index + 1).map((other) => bit | other)]),
+  ];
 }
 
 /** A key within two edits of `key` has the letter mask `keptMask | addedMask` for one such pair. */

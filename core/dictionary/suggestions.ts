@@ -30,7 +30,9 @@ type CandidateRow = WordSummary & {
 
 /** `bigramBitIndexes` are integers computed from the query; the query text itself is bound. */
 function createCandidateSql(bigramBitIndexes: number[]): string {
-  const sharedBigramCount = bigramBitIndexes.map((index) => `(bigram_mask >> ${index} & 1)`).join(" + ");
+  const sharedBigramCount = bigramBitIndexes
+    .map((index) => `(bigram_mask >> ${index} & 1)`)
+    .join(" + ");
   return `
     WITH added AS MATERIALIZED (SELECT value AS mask FROM json_each(?))
     SELECT ${SUMMARY_COLUMNS}, hit.source, entry.frequency_rank AS rank, entry.norm_key AS entryKey,

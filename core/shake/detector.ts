@@ -23,7 +23,11 @@ export type ShakeState = {
   isTriggered: boolean;
 };
 
-export const INITIAL_SHAKE_STATE: ShakeState = { window: [], lastShakingMs: -Infinity, isTriggered: false };
+export const INITIAL_SHAKE_STATE: ShakeState = {
+  window: [],
+  lastShakingMs: -Infinity,
+  isTriggered: false,
+};
 
 function multiplyVectors(left: AccelerationSample, right: AccelerationSample): number {
   return left.x * right.x + left.y * right.y + left.z * right.z;
@@ -42,7 +46,12 @@ function removeGravity(window: readonly AccelerationSample[]): AccelerationSampl
   const [meanX, meanY, meanZ] = (["x", "y", "z"] as const).map(
     (axis) => sum(window.map((sample) => sample[axis])) / window.length
   );
-  return window.map(({ x, y, z, timestampMs }) => ({ x: x - meanX, y: y - meanY, z: z - meanZ, timestampMs }));
+  return window.map(({ x, y, z, timestampMs }) => ({
+    x: x - meanX,
+    y: y - meanY,
+    z: z - meanZ,
+    timestampMs,
+  }));
 }
 
 type Stroke = { direction: number; startMs: number; endMs: number };
@@ -50,7 +59,8 @@ type Stroke = { direction: number; startMs: number; endMs: number };
 function findStrokes(samples: AccelerationSample[], projections: number[]): Stroke[] {
   const runs: Stroke[] = [];
   samples.forEach(({ timestampMs }, index) => {
-    const direction = Math.abs(projections[index]) > STROKE_THRESHOLD_G ? Math.sign(projections[index]) : 0;
+    const direction =
+      Math.abs(projections[index]) > STROKE_THRESHOLD_G ? Math.sign(projections[index]) : 0;
     const currentRun = runs.at(-1);
     if (currentRun?.direction === direction) {
       currentRun.endMs = timestampMs;
@@ -58,14 +68,20 @@ function findStrokes(samples: AccelerationSample[], projections: number[]): Stro
       runs.push({ direction, startMs: currentRun?.endMs ?? timestampMs, endMs: timestampMs });
     }
   });
-  return runs.filter(({ direction, startMs, endMs }) => direction !== 0 && endMs - startMs >= MINIMUM_STROKE_MS);
+  return runs.filter(
+    ({ direction, startMs, endMs }) => direction !== 0 && endMs - startMs >= MINIMUM_STROKE_MS
+  );
 }
 
 /** Counts the latest strokes that each reverse the one before without a pause. */
 function countReversingStrokes(strokes: Stroke[]): number {
   const firstIndex = strokes.findLastIndex((stroke, index) => {
     const previous = strokes[index - 1];
-    return !previous || previous.direction === stroke.direction || stroke.startMs - previous.endMs > MAXIMUM_REVERSAL_MS;
+    return (
+      !previous ||
+      previous.direction === stroke.direction ||
+      stroke.startMs - previous.endMs > MAXIMUM_REVERSAL_MS
+    );
   });
   return strokes.slice(firstIndex).length;
 }
@@ -79,13 +95,22 @@ function isShaking(window: readonly AccelerationSample[]): boolean {
   const peakMagnitude = Math.max(...magnitudes);
   const peak = motion[magnitudes.indexOf(peakMagnitude)];
   const projections = motion.map((sample) => multiplyVectors(sample, peak) / peakMagnitude);
-  const axisShare = sum(projections.map((value) => value ** 2)) / sum(magnitudes.map((value) => value ** 2));
-  return axisShare >= MINIMUM_AXIS_SHARE && countReversingStrokes(findStrokes(motion, projections)) >= MINIMUM_STROKE_COUNT;
+  const axisShare =
+    sum(projections.map((value) => value ** 2)) / sum(magnitudes.map((value) => value ** 2));
+  return (
+    axisShare >= MINIMUM_AXIS_SHARE &&
+    countReversingStrokes(findStrokes(motion, projections)) >= MINIMUM_STROKE_COUNT
+  );
 }
 
 /** The cooldown restarts while the shaking goes on, so one long shake triggers once. */
 export function advanceShakeState(state: ShakeState, sample: AccelerationSample): ShakeState {
-  const window = [...state.window.filter(({ timestampMs }) => sample.timestampMs - timestampMs <= SHAKE_WINDOW_MS), sample];
+  const window = [
+    ...state.window.filter(
+      ({ timestampMs }) => sample.timestampMs - timestampMs <= SHAKE_WINDOW_MS
+    ),
+    sample,
+  ];
   if (!isShaking(window)) {
     return { window, lastShakingMs: state.lastShakingMs, isTriggered: false };
   }

@@ -58,14 +58,18 @@ export function createRandomShakeShape(random: () => number): ShakeShape {
 export function synthesizeShake(shape: ShakeShape, random: () => number): AccelerationSample[] {
   const intervalMs = 1000 / shape.sampleRateHz;
   const shakeDurationMs = (1000 * shape.cycleCount) / shape.frequencyHz;
-  const sampleCount = Math.ceil((REST_BEFORE_MOTION_MS + shakeDurationMs + REST_AFTER_MOTION_MS) / intervalMs);
+  const sampleCount = Math.ceil(
+    (REST_BEFORE_MOTION_MS + shakeDurationMs + REST_AFTER_MOTION_MS) / intervalMs
+  );
   const drawSigned = (): number => 2 * random() - 1;
 
   return Array.from({ length: sampleCount }, (_, index) => {
     const timestampMs = (index + JITTER_SHARE * drawSigned()) * intervalMs;
     const elapsedMs = timestampMs - REST_BEFORE_MOTION_MS;
     const isMoving = elapsedMs >= 0 && elapsedMs <= shakeDurationMs;
-    const acceleration = isMoving ? shape.amplitudeG * Math.sin((2 * Math.PI * shape.frequencyHz * elapsedMs) / 1000) : 0;
+    const acceleration = isMoving
+      ? shape.amplitudeG * Math.sin((2 * Math.PI * shape.frequencyHz * elapsedMs) / 1000)
+      : 0;
     const [x, y, z] = shape.axis.map((component, axisIndex) => {
       const value = component * acceleration + shape.gravity[axisIndex] + NOISE_G * drawSigned();
       return Math.max(-SENSOR_RANGE_G, Math.min(SENSOR_RANGE_G, value));

@@ -16,10 +16,14 @@ export function listUsableClips(lexicon: Lexicon): ClipRow[] {
     ...listIrregularForms(lexicon).map(({ form }) => form),
     ...lexicon.englishSpellings.map(({ variant }) => variant),
   ]);
-  lexicon.pronunciations.filter(({ appliesTo }) => appliesTo.length > 0).forEach(({ headword }) => headwords.delete(headword));
+  lexicon.pronunciations
+    .filter(({ appliesTo }) => appliesTo.length > 0)
+    .forEach(({ headword }) => headwords.delete(headword));
   return lexicon.clips.filter(({ headword }) => headwords.has(headword));
 }
 
 export function listBuiltClips(lexicon: Lexicon, audioDirectory: string): ClipRow[] {
-  return listUsableClips(lexicon).filter((clip) => fs.existsSync(path.join(audioDirectory, getClipFileName(clip))));
+  return listUsableClips(lexicon).filter((clip) =>
+    fs.existsSync(path.join(audioDirectory, getClipFileName(clip)))
+  );
 }

@@ -23,7 +23,10 @@ export async function compileEntries(sourceLexicon: Lexicon): Promise<DraftEntry
   const persianHeadwords = mapPersianSpellings(sourceLexicon);
   const lexicon: Lexicon = {
     ...sourceLexicon,
-    englishSenses: sourceLexicon.englishSenses.map((row) => ({ ...row, gloss: respellGloss(row.gloss, persianHeadwords) })),
+    englishSenses: sourceLexicon.englishSenses.map((row) => ({
+      ...row,
+      gloss: respellGloss(row.gloss, persianHeadwords),
+    })),
   };
 
   const inflect = createInflector(lexicon);

@@ -19,7 +19,9 @@ export type EnglishCorpus = {
 
 export async function loadEnglishCorpus(): Promise<EnglishCorpus> {
   const { words } = await import("popular-english-words");
-  const writtenFrequencies = new Map(words.getAll().map((word, index) => [word, estimateFrequency(index)]));
+  const writtenFrequencies = new Map(
+    words.getAll().map((word, index) => [word, estimateFrequency(index)])
+  );
   const spokenRows = new Map(subtitleCounts.map((row) => [row.word.toLowerCase(), row]));
   return {
     getFrequency(word) {

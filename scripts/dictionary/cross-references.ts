@@ -11,12 +11,19 @@ import { selectIrregularSenseIndex, type Inflector } from "./english-forms";
 const CROSS_REFERENCE_WEIGHT = 0.3;
 
 /** Copies each entry under its other spelling ("colour", "colour-blind") unless that has one. */
-export function createSpellingEntries(entries: DraftEntry[], lexicon: Lexicon, inflect: Inflector): DraftEntry[] {
+export function createSpellingEntries(
+  entries: DraftEntry[],
+  lexicon: Lexicon,
+  inflect: Inflector
+): DraftEntry[] {
   const headwords = new Set(entries.map(({ headword }) => headword));
   const spellingRows = groupBy(lexicon.englishSpellings, ({ standard }) => standard);
 
   function listVariants(headword: string): string[] {
-    const respelledPhrase = headword.replace(/[^ -]+/g, (word) => spellingRows.get(word)?.[0].variant ?? word);
+    const respelledPhrase = headword.replace(
+      /[^ -]+/g,
+      (word) => spellingRows.get(word)?.[0].variant ?? word
+    );
     return spellingRows.get(headword)?.map(({ variant }) => variant) ?? [respelledPhrase];
   }
 
@@ -47,7 +54,10 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
   function createSense(rows: IrregularFormRow[]): Sense {
     const { senses, headword } = lemmaEntries.get(rows[0].lemma)!;
     const { pos, gloss } = senses[selectIrregularSenseIndex(senses, rows[0].kind)];
-    const note = describeForm(rows.map(({ kind }) => kind), headword);
+    const note = describeForm(
+      rows.map(({ kind }) => kind),
+      headword
+    );
     return { pos, gloss, note, ipaUs: null, ipaUk: null };
   }
 
@@ -57,7 +67,9 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
     const lemmaEntry = lemmaEntries.get(rows[0].lemma)!;
     const ownEntry = entriesByHeadword.get(form);
     if (ownEntry) {
-      const newSenses = formSenses.filter((sense) => !ownEntry.senses.some(({ gloss }) => gloss === sense.gloss));
+      const newSenses = formSenses.filter(
+        (sense) => !ownEntry.senses.some(({ gloss }) => gloss === sense.gloss)
+      );
       entriesByHeadword.set(form, { ...ownEntry, senses: [...ownEntry.senses, ...newSenses] });
       continue;
     }
@@ -70,7 +82,9 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
       ipaUs: pronunciation.us,
       ipaUk: pronunciation.uk,
       senses: formSenses,
-      examples: lemmaEntry.examples.filter(({ en }) => en.toLowerCase().split(/\W+/).includes(form)),
+      examples: lemmaEntry.examples.filter(({ en }) =>
+        en.toLowerCase().split(/\W+/).includes(form)
+      ),
       forms: [],
       irregularVerb: isVerbForm ? lemmaEntry.irregularVerb : null,
       frequency: lemmaEntry.frequency * CROSS_REFERENCE_WEIGHT * CROSS_REFERENCE_WEIGHT,

@@ -32,8 +32,15 @@ const GRADABLE_PATTERN = /^(?:un)?[^aeiouy]*[aeiouy]+[^aeiouy]*(?:e|le|ow|er|e?y
 const IPA_VOWEL_PATTERN = /[eaɔ]ɪ|[aoə]ʊ|[iɪeæɑɒɔʊuʌɜəao]/g;
 
 export function selectIrregularSenseIndex(senses: Sense[], kind: FormKind): number {
-  const index = senses.findIndex(({ pos }) => REGULAR_FORMS[pos]?.some((form) => form.kind === kind));
-  return index === -1 ? Math.max(0, senses.findIndex(({ pos }) => pos === "verb")) : index;
+  const index = senses.findIndex(({ pos }) =>
+    REGULAR_FORMS[pos]?.some((form) => form.kind === kind)
+  );
+  return index === -1
+    ? Math.max(
+        0,
+        senses.findIndex(({ pos }) => pos === "verb")
+      )
+    : index;
 }
 
 function isFinalSyllableStressed(ipa: string): boolean {
@@ -46,7 +53,9 @@ function findInflectingIndex(words: string[], pos: PartOfSpeech): number {
   if (pos !== "noun") {
     return words[1] === "-" ? 2 : 0;
   }
-  const prepositionIndex = words.findIndex((word, index) => ["of", "in"].includes(word) && index > 0 && index < words.length - 1);
+  const prepositionIndex = words.findIndex(
+    (word, index) => ["of", "in"].includes(word) && index > 0 && index < words.length - 1
+  );
   return prepositionIndex === -1 ? words.length - 1 : prepositionIndex - 2;
 }
 
@@ -57,21 +66,31 @@ export type Inflector = (headword: string, senses: Sense[], ipa: string) => Infl
 export function createInflector(lexicon: Lexicon): Inflector {
   const irregularRows = groupBy(listIrregularForms(lexicon), ({ lemma }) => lemma);
   const irregularBases = new Set(lexicon.irregularVerbs.map(({ base }) => base));
-  const verbs = new Set(lexicon.englishSenses.filter(({ pos }) => pos === "verb").map(({ headword }) => headword));
+  const verbs = new Set(
+    lexicon.englishSenses.filter(({ pos }) => pos === "verb").map(({ headword }) => headword)
+  );
   const monosyllables = new Set(
     lexicon.pronunciations.filter(({ us }) => !us.includes("ˈ")).map(({ headword }) => headword)
   );
 
   /** Compounds double their last letter like the word that ends them: kidnapped, formatting. */
   function endsInMonosyllabicVerb(word: string): boolean {
-    return [3, 4, 5].map((length) => word.slice(-length)).some((end) => monosyllables.has(end) && verbs.has(end));
+    return [3, 4, 5]
+      .map((length) => word.slice(-length))
+      .some((end) => monosyllables.has(end) && verbs.has(end));
   }
 
-  function inflectWord(word: string, pos: PartOfSpeech, ipa: string): { form: string; kind: FormKind }[] {
+  function inflectWord(
+    word: string,
+    pos: PartOfSpeech,
+    ipa: string
+  ): { form: string; kind: FormKind }[] {
     const regularForms = REGULAR_FORMS[pos] ?? [];
     const kinds = regularForms.map(({ kind }) => kind);
     const irregularForms = (irregularRows.get(word) ?? []).filter(({ kind }) =>
-      regularForms === VERB_FORMS ? !["plural", "comparative", "superlative"].includes(kind) : kinds.includes(kind)
+      regularForms === VERB_FORMS
+        ? !["plural", "comparative", "superlative"].includes(kind)
+        : kinds.includes(kind)
     );
     const isStressed = isFinalSyllableStressed(ipa);
     const suffixedForms = regularForms

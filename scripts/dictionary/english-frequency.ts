@@ -13,10 +13,16 @@ const PHRASE_WEIGHT = 0.02;
 const CORE_MINIMUM_FREQUENCY = 12;
 
 /** Returns `entries` with a frequency for each lemma, summed over its inflections. */
-export function addEnglishFrequencies(entries: DraftEntry[], coreHeadwords: Set<string>, corpus: EnglishCorpus): DraftEntry[] {
+export function addEnglishFrequencies(
+  entries: DraftEntry[],
+  coreHeadwords: Set<string>,
+  corpus: EnglishCorpus
+): DraftEntry[] {
   const headwords = new Set(entries.map(({ headword }) => headword));
   const coreFormKeys = new Set(
-    entries.filter(({ headword }) => coreHeadwords.has(headword)).flatMap(({ forms }) => forms.map(({ key }) => key))
+    entries
+      .filter(({ headword }) => coreHeadwords.has(headword))
+      .flatMap(({ forms }) => forms.map(({ key }) => key))
   );
 
   function measureWord({ headword, key, forms }: DraftEntry): number {
@@ -49,7 +55,9 @@ export function addEnglishFrequencies(entries: DraftEntry[], coreHeadwords: Set<
 
   return entries.map((entry) => {
     const isWord = /^[\p{L}]+$/u.test(entry.headword);
-    const measured = isWord ? measureWord(entry) : measurePhrase(splitWords(entry.headword.toLowerCase()));
+    const measured = isWord
+      ? measureWord(entry)
+      : measurePhrase(splitWords(entry.headword.toLowerCase()));
     const frequency = measured + (coreHeadwords.has(entry.headword) ? CORE_MINIMUM_FREQUENCY : 0);
     return { ...entry, frequency: frequency * (entry.isOffensive ? OFFENSIVE_WEIGHT : 1) };
   });

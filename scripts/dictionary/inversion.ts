@@ -28,8 +28,11 @@ export function invertEnglishSenses(
 ): InvertedSense[] {
   return [...groupBy(rows, ({ headword }) => headword)].flatMap(([headword, senseRows]) =>
     senseRows.flatMap(({ pos, note, labels, equivalents }, senseIndex) => {
-      const labelWeight = labels.some((label) => USAGE_LABELS.includes(label)) ? USAGE_LABEL_WEIGHT : 1;
-      const senseWeight = ((frequencies.get(headword)! + BASE_FREQUENCY) * labelWeight) / (senseIndex + 1) ** 2.5;
+      const labelWeight = labels.some((label) => USAGE_LABELS.includes(label))
+        ? USAGE_LABEL_WEIGHT
+        : 1;
+      const senseWeight =
+        ((frequencies.get(headword)! + BASE_FREQUENCY) * labelWeight) / (senseIndex + 1) ** 2.5;
       return equivalents
         .map(({ spelling, transliteration }, equivalentIndex) => ({
           headword: persianHeadwords.get(spelling)!,
@@ -46,17 +49,27 @@ export function invertEnglishSenses(
 }
 
 /** Ranks and caps the inverted senses of one headword, leaving out what `writtenSenses` say. */
-export function selectInvertedSenses(invertedSenses: InvertedSense[], writtenSenses: PersianSenseRow[]): InvertedSense[] {
-  const writtenEquivalents = new Set(writtenSenses.flatMap(({ gloss }) => splitEquivalents(gloss.toLowerCase())));
+export function selectInvertedSenses(
+  invertedSenses: InvertedSense[],
+  writtenSenses: PersianSenseRow[]
+): InvertedSense[] {
+  const writtenEquivalents = new Set(
+    writtenSenses.flatMap(({ gloss }) => splitEquivalents(gloss.toLowerCase()))
+  );
   const rankedSenses = uniqueBy(
     invertedSenses.toSorted((left, right) => right.weight - left.weight),
     ({ pos, gloss }) => `${pos}\t${gloss}`
   );
-  const hasNeutralSense = [...writtenSenses, ...rankedSenses].some(({ labels }) => !labels.includes("offensive"));
+  const hasNeutralSense = [...writtenSenses, ...rankedSenses].some(
+    ({ labels }) => !labels.includes("offensive")
+  );
   const minimumWeight = (rankedSenses[0]?.weight ?? 0) * MINIMUM_RELATIVE_WEIGHT;
   return rankedSenses
     .filter(({ gloss }) => !writtenEquivalents.has(gloss.toLowerCase()))
     .filter(({ labels }) => !(hasNeutralSense && labels.includes("offensive")))
-    .filter(({ weight }, index) => writtenSenses.length + index < UNFILTERED_SENSE_COUNT || weight >= minimumWeight)
+    .filter(
+      ({ weight }, index) =>
+        writtenSenses.length + index < UNFILTERED_SENSE_COUNT || weight >= minimumWeight
+    )
     .slice(0, writtenSenses.length > 0 ? MAXIMUM_ADDED_SENSE_COUNT : MAXIMUM_SENSE_COUNT);
 }

@@ -20,9 +20,14 @@ export function createPersianEntries(
   englishEntries: DraftEntry[],
   persianHeadwords: Map<string, string>
 ): DraftEntry[] {
-  const englishFrequencies = new Map(englishEntries.map(({ headword, frequency }) => [headword, frequency]));
+  const englishFrequencies = new Map(
+    englishEntries.map(({ headword, frequency }) => [headword, frequency])
+  );
   const tokenFrequencies = loadPersianFrequencies();
-  const writtenSenses = groupBy(lexicon.persianSenses, ({ headword }) => persianHeadwords.get(headword)!);
+  const writtenSenses = groupBy(
+    lexicon.persianSenses,
+    ({ headword }) => persianHeadwords.get(headword)!
+  );
   const invertedSenses = groupBy(
     invertEnglishSenses(lexicon.englishSenses, englishFrequencies, persianHeadwords),
     ({ headword }) => headword
@@ -35,7 +40,9 @@ export function createPersianEntries(
     const verbIndex = senses.findIndex(({ pos }) => pos === "verb" || pos === "phrase");
     const stemKeys = verbIndex === -1 ? [] : listStemKeys(headword);
     return [
-      ...listVariants(headword).map((variant): WordForm => ({ key: normalizeKey(variant), kind: "spelling", senseIndex: 0 })),
+      ...listVariants(headword).map(
+        (variant): WordForm => ({ key: normalizeKey(variant), kind: "spelling", senseIndex: 0 })
+      ),
       ...stemKeys.map((key): WordForm => ({ key, kind: "other", senseIndex: verbIndex })),
     ];
   }
@@ -44,11 +51,15 @@ export function createPersianEntries(
     const written = writtenSenses.get(headword) ?? [];
     const inverted = invertedSenses.get(headword) ?? [];
     const senses = [...written, ...selectInvertedSenses(inverted, written)];
-    const readings = uniqueBy(senses.map(({ transliteration }) => transliteration), getReadingKey);
+    const readings = uniqueBy(
+      senses.map(({ transliteration }) => transliteration),
+      getReadingKey
+    );
     const key = normalizeKey(headword);
     const forms = listForms(headword, senses);
     const isPhrase = headword.includes(" ");
-    const translatedFrequency = sum(inverted.map(({ weight }) => weight)) * (isPhrase ? PHRASE_WEIGHT : 1);
+    const translatedFrequency =
+      sum(inverted.map(({ weight }) => weight)) * (isPhrase ? PHRASE_WEIGHT : 1);
     const tokenFrequency = isPhrase || written.length === 0 ? 0 : (tokenFrequencies.get(key) ?? 0);
     return {
       lang: "fa",
@@ -64,10 +75,12 @@ export function createPersianEntries(
         ipaUs: null,
         ipaUk: null,
       })),
-      examples: findExamples(key, forms, senses),
+      examples: findExamples(headword, forms, senses),
       forms,
       irregularVerb: null,
-      frequency: (translatedFrequency + tokenFrequency) / 2 + (written.length > 0 ? WRITTEN_MINIMUM_FREQUENCY : 0),
+      frequency:
+        (translatedFrequency + tokenFrequency) / 2 +
+        (written.length > 0 ? WRITTEN_MINIMUM_FREQUENCY : 0),
       isCrossReference: false,
       isOffensive: senses[0].labels.includes("offensive"),
     };

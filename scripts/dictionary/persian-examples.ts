@@ -7,39 +7,56 @@ import type { ExampleRow, SenseRow } from "../lexicon/rows";
 import type { WordForm } from "./draft-entry";
 
 const MAXIMUM_EXAMPLE_COUNT = 4;
-const MAXIMUM_PHRASE_WORD_COUNT = 3;
 
-/** Lists the key of each run of up to three words in `sentence`. */
-function listPhraseKeys(sentence: string): string[] {
-  const words = sentence.split(" ").map(normalizeKey);
-  return words.flatMap((_, start) =>
-    words.slice(start, start + MAXIMUM_PHRASE_WORD_COUNT).map((__, offset) => words.slice(start, start + offset + 1).join(""))
-  );
+/** Lists the key of each run of `wordCount` words. */
+function listPhraseKeys(wordKeys: string[], wordCount: number): string[] {
+  return wordKeys
+    .slice(wordCount - 1)
+    .map((_, start) => wordKeys.slice(start, start + wordCount).join(""));
 }
 
-type ExampleFinder = (key: string, forms: WordForm[], senses: SenseRow[]) => ExampleRow[];
+/** Sentences repeat their words so often that the analysis of each is worth keeping. */
+function memoize<Result>(analyze: (key: string) => Result): (key: string) => Result {
+  const results = new Map<string, Result>();
+  return (key) => {
+    if (!results.has(key)) {
+      results.set(key, analyze(key));
+    }
+    return results.get(key)!;
+  };
+}
+
+type ExampleFinder = (headword: string, forms: WordForm[], senses: SenseRow[]) => ExampleRow[];
 
 /** A Persian entry shows the examples of its English equivalents that use it, in any form. */
 export function createExampleFinder(examples: ExampleRow[]): ExampleFinder {
   const examplesByHeadword = groupBy(examples, ({ headword }) => headword);
-  const phraseKeys = new Map(examples.map((example) => [example, listPhraseKeys(example.fa)]));
+  const getWordKeys = memoize((sentence) => sentence.split(" ").map(normalizeKey));
+  const getBases = memoize(listSuffixBases);
+  const getStemKeys = memoize(listStemKeys);
 
-  function usesWord(example: ExampleRow, key: string, formKeys: string[]): boolean {
-    return phraseKeys.get(example)!.some(
-      (phraseKey) =>
-        phraseKey === key ||
-        (phraseKey.startsWith(key.slice(0, -1)) && listSuffixBases(phraseKey).some((base) => base.key === key)) ||
-        (formKeys.length > 0 && listStemKeys(phraseKey).some((stemKey) => formKeys.includes(stemKey)))
-    );
+  function usesWord(example: ExampleRow, headword: string, formKeys: string[]): boolean {
+    const wordKeys = getWordKeys(headword);
+    const key = wordKeys.join("");
+    const leadingKey = wordKeys.slice(0, -1).join("");
+    return listPhraseKeys(getWordKeys(example.fa), wordKeys.length)
+      .filter((phraseKey) => phraseKey.startsWith(leadingKey))
+      .some(
+        (phraseKey) =>
+          phraseKey === key ||
+          getBases(phraseKey).some((base) => base.key === key) ||
+          (formKeys.length > 0 &&
+            getStemKeys(phraseKey).some((stemKey) => formKeys.includes(stemKey)))
+      );
   }
 
-  return (key, forms, senses) => {
+  return (headword, forms, senses) => {
     const formKeys = forms.map((form) => form.key);
     const matches = senses
       .flatMap(({ gloss }) => splitEquivalents(gloss))
       .flatMap((equivalent) => examplesByHeadword.get(equivalent) ?? [])
-      .filter((example) => usesWord(example, key, formKeys));
-    const firstOfEachWord = uniqueBy(matches, ({ headword }) => headword);
+      .filter((example) => usesWord(example, headword, formKeys));
+    const firstOfEachWord = uniqueBy(matches, (example) => example.headword);
     return [...new Set([...firstOfEachWord, ...matches])].slice(0, MAXIMUM_EXAMPLE_COUNT);
   };
 }

@@ -16,9 +16,13 @@ function listUsages(lexicon: Lexicon): Usage[] {
     pos,
   });
   return [
-    ...lexicon.persianSenses.map(({ headword, transliteration, pos }) => createUsage(headword, transliteration, pos)),
+    ...lexicon.persianSenses.map(({ headword, transliteration, pos }) =>
+      createUsage(headword, transliteration, pos)
+    ),
     ...lexicon.englishSenses.flatMap(({ equivalents, pos }) =>
-      equivalents.map(({ spelling, transliteration }) => createUsage(spelling, transliteration, pos))
+      equivalents.map(({ spelling, transliteration }) =>
+        createUsage(spelling, transliteration, pos)
+      )
     ),
   ];
 }
@@ -26,7 +30,10 @@ function listUsages(lexicon: Lexicon): Usage[] {
 /** A verb stays apart from another part of speech that sounds the same. */
 function isSameWord(left: Usage[], right: Usage[]): boolean {
   return left.some((usage) =>
-    right.some((other) => usage.readingKey === other.readingKey && (usage.pos === "verb") === (other.pos === "verb"))
+    right.some(
+      (other) =>
+        usage.readingKey === other.readingKey && (usage.pos === "verb") === (other.pos === "verb")
+    )
   );
 }
 
@@ -35,13 +42,17 @@ function isSameWord(left: Usage[], right: Usage[]): boolean {
  * a reading (کتاب‌خانه, کتابخانه) merge into the one that is used most.
  */
 export function mapPersianSpellings(lexicon: Lexicon): Map<string, string> {
-  const standardWords = new Map(lexicon.persianSpellings.map(({ variant, standard }) => [variant, standard]));
+  const standardWords = new Map(
+    lexicon.persianSpellings.map(({ variant, standard }) => [variant, standard])
+  );
   const standardize = (spelling: string): string =>
     spelling.replace(WORD_PATTERN, (word) => standardWords.get(word) ?? word);
 
   const headwords = new Map<string, string>();
   const usageGroups = [...groupBy(listUsages(lexicon), ({ spelling }) => spelling).values()];
-  for (const groups of groupBy(usageGroups, ([{ spelling }]) => normalizeKey(standardize(spelling))).values()) {
+  for (const groups of groupBy(usageGroups, ([{ spelling }]) =>
+    normalizeKey(standardize(spelling))
+  ).values()) {
     groups.sort((left, right) => right.length - left.length);
     for (const usages of groups) {
       const [{ spelling }] = groups.find((other) => isSameWord(usages, other))!;
@@ -54,7 +65,9 @@ export function mapPersianSpellings(lexicon: Lexicon): Map<string, string> {
 /** Rewrites the equivalents in `gloss` to their headwords, so that each one opens its entry. */
 export function respellGloss(gloss: string, headwords: Map<string, string>): string {
   return splitGloss(gloss)
-    .map(({ text, equivalent }) => text.replace(equivalent, headwords.get(equivalent) ?? equivalent))
+    .map(({ text, equivalent }) =>
+      text.replace(equivalent, headwords.get(equivalent) ?? equivalent)
+    )
     .join(" ");
 }
 
@@ -68,10 +81,11 @@ const HAMZA_VARIANTS: [pattern: RegExp, replacement: string][] = [
 
 export function createVariantLister(lexicon: Lexicon): (headword: string) => string[] {
   const spellingRows = groupBy(lexicon.persianSpellings, ({ standard }) => standard);
-  return (headword) => [
-    ...HAMZA_VARIANTS.map(([pattern, replacement]) => headword.replace(pattern, replacement)),
-    ...(headword.match(WORD_PATTERN) ?? []).flatMap((word) =>
-      (spellingRows.get(word) ?? []).map(({ variant }) => headword.replace(word, variant))
-    ),
-  ].filter((variant) => variant !== headword);
+  return (headword) =>
+    [
+      ...HAMZA_VARIANTS.map(([pattern, replacement]) => headword.replace(pattern, replacement)),
+      ...(headword.match(WORD_PATTERN) ?? []).flatMap((word) =>
+        (spellingRows.get(word) ?? []).map(({ variant }) => headword.replace(word, variant))
+      ),
+    ].filter((variant) => variant !== headword);
 }

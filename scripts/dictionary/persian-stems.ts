@@ -41,7 +41,9 @@ export function createStemLister(verbRows: PersianVerbRow[]): (headword: string)
     return [
       ...pastStems.map((stem) => createStemKey(preverb, normalizeKey(stem), "past")),
       ...presentStems.map((stem) => createStemKey(preverb, normalizeKey(stem), "present")),
-      ...(preverb === "" ? row.spokenPresentStems : []).map((stem) => createStemKey(preverb, normalizeKey(stem), "spoken")),
+      ...(preverb === "" ? row.spokenPresentStems : []).map((stem) =>
+        createStemKey(preverb, normalizeKey(stem), "spoken")
+      ),
     ];
   };
 }

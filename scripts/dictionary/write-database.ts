@@ -37,7 +37,10 @@ function createInsert(database: Database.Database): Insert {
     if (!statements.has(table)) {
       const placeholders = values.map(() => "?").join(", ");
       // Two forms or readings of one entry can share a key; the first one is kept.
-      statements.set(table, database.prepare(`INSERT INTO ${table} VALUES (${placeholders}) ON CONFLICT DO NOTHING`));
+      statements.set(
+        table,
+        database.prepare(`INSERT INTO ${table} VALUES (${placeholders}) ON CONFLICT DO NOTHING`)
+      );
     }
     statements.get(table)!.run(values);
   };
@@ -48,15 +51,30 @@ function insertEntries(insert: Insert, entries: NumberedEntry[]): void {
   for (const entry of entries) {
     const { id, irregularVerb } = entry;
     insert("entry", [
-      id, entry.headword, entry.lang, entry.key, entry.ipaUs, entry.ipaUk, entry.readings.join(", ") || null,
-      Number(irregularVerb?.base === entry.headword), entry.rank, Number(entry.isCrossReference), Number(entry.isOffensive),
+      id,
+      entry.headword,
+      entry.lang,
+      entry.key,
+      entry.ipaUs,
+      entry.ipaUk,
+      entry.readings.join(", ") || null,
+      Number(irregularVerb?.base === entry.headword),
+      entry.rank,
+      Number(entry.isCrossReference),
+      Number(entry.isOffensive),
     ]);
     entry.senses.forEach(({ pos, gloss, note, ipaUs, ipaUk }, index) =>
       insert("sense", [id, index + 1, ++senseId, pos, gloss, note, ipaUs, ipaUk])
     );
     if (irregularVerb) {
       const { base, past, pastParticiple, note } = irregularVerb;
-      insert("irregular_verb", [id, base, JSON.stringify(past), JSON.stringify(pastParticiple), note]);
+      insert("irregular_verb", [
+        id,
+        base,
+        JSON.stringify(past),
+        JSON.stringify(pastParticiple),
+        note,
+      ]);
     }
   }
 }
@@ -64,37 +82,60 @@ function insertEntries(insert: Insert, entries: NumberedEntry[]): void {
 function insertExamples(insert: Insert, entries: NumberedEntry[], lexicon: Lexicon): void {
   const listIrregularForms = createIrregularFormLookup(lexicon);
   const entryIds = new Map(entries.map(({ headword, id }) => [headword, id]));
-  const exampleIds = new Map<ExampleRow, number>(lexicon.examples.map((example, index) => [example, index + 1]));
+  const exampleIds = new Map<ExampleRow, number>(
+    lexicon.examples.map((example, index) => [example, index + 1])
+  );
   for (const [{ headword, en, fa }, id] of exampleIds) {
     const emphasis = findHeadwordRanges(en, headword, listIrregularForms);
     insert("example", [id, entryIds.get(headword)!, en, fa, JSON.stringify(emphasis)]);
   }
   for (const { id, examples } of entries) {
-    examples.forEach((example, index) => insert("entry_example", [id, index + 1, exampleIds.get(example)!]));
+    examples.forEach((example, index) =>
+      insert("entry_example", [id, index + 1, exampleIds.get(example)!])
+    );
   }
 }
 
 function insertClips(insert: Insert, entries: NumberedEntry[], clips: ClipRow[]): void {
   const clipsByHeadword = groupBy(clips, ({ headword }) => headword);
   for (const { id, headword } of entries) {
-    clipsByHeadword.get(headword)?.forEach((clip) => insert("audio_clip", [id, clip.accent, getClipFileName(clip)]));
+    clipsByHeadword
+      .get(headword)
+      ?.forEach((clip) => insert("audio_clip", [id, clip.accent, getClipFileName(clip)]));
   }
 }
 
 /** `entries` share their first `prefixLength - 1` characters and are sorted by id. */
-function insertFrequentPrefixes(insert: Insert, entries: NumberedEntry[], prefixLength: number): void {
+function insertFrequentPrefixes(
+  insert: Insert,
+  entries: NumberedEntry[],
+  prefixLength: number
+): void {
   const longEnoughEntries = entries.filter(({ key }) => key.length > prefixLength);
-  for (const [prefix, group] of groupBy(longEnoughEntries, ({ key }) => key.slice(0, prefixLength))) {
+  for (const [prefix, group] of groupBy(longEnoughEntries, ({ key }) =>
+    key.slice(0, prefixLength)
+  )) {
     if (group.length > MAXIMUM_SORTED_RANGE_LENGTH) {
-      group.slice(0, MAXIMUM_RESULT_COUNT).forEach(({ id }) => insert("frequent_prefix", [prefix, id]));
+      group
+        .slice(0, MAXIMUM_RESULT_COUNT)
+        .forEach(({ id }) => insert("frequent_prefix", [prefix, id]));
       insertFrequentPrefixes(insert, group, prefixLength + 1);
     }
   }
 }
 
-function insertSearchKeys(insert: Insert, { id, key, lang, rank, forms, readings }: NumberedEntry): void {
+function insertSearchKeys(
+  insert: Insert,
+  { id, key, lang, rank, forms, readings }: NumberedEntry
+): void {
   const insertSignature = (spellingKey: string, formKey: string | null): void =>
-    insert("spelling_signature", [createLetterMask(spellingKey), spellingKey.length, id, createBigramMask(spellingKey), formKey]);
+    insert("spelling_signature", [
+      createLetterMask(spellingKey),
+      spellingKey.length,
+      id,
+      createBigramMask(spellingKey),
+      formKey,
+    ]);
 
   insertSignature(key, null);
   for (const form of forms.filter((candidate) => candidate.key !== key)) {
@@ -107,7 +148,11 @@ function insertSearchKeys(insert: Insert, { id, key, lang, rank, forms, readings
 }
 
 /** Returns the bytes of the database file. `clips` are the recordings that the app bundles. */
-export function serializeDatabase(draftEntries: DraftEntry[], lexicon: Lexicon, clips: ClipRow[]): Buffer {
+export function serializeDatabase(
+  draftEntries: DraftEntry[],
+  lexicon: Lexicon,
+  clips: ClipRow[]
+): Buffer {
   const entries = numberEntries(draftEntries);
   const database = new Database(":memory:");
   const insert = createInsert(database);

@@ -17,14 +17,54 @@ export const PART_OF_SPEECH_CODES = new Map<string, PartOfSpeech>([
   ["phrase", "phrase"],
 ]);
 
-export const USAGE_LABELS = ["informal", "slang", "formal", "literary", "dated", "offensive", "British", "American"];
+export const USAGE_LABELS = [
+  "informal",
+  "slang",
+  "formal",
+  "literary",
+  "dated",
+  "offensive",
+  "British",
+  "American",
+];
 
 const SUBJECT_LABELS = [
-  "agriculture", "anatomy", "architecture", "art", "astronomy", "aviation", "biology", "botany",
-  "business", "chemistry", "computing", "cooking", "economics", "education", "engineering",
-  "finance", "geography", "geology", "grammar", "history", "law", "linguistics", "literature",
-  "mathematics", "medicine", "military", "music", "mythology", "nautical", "philosophy", "physics",
-  "politics", "psychology", "religion", "sport", "zoology",
+  "agriculture",
+  "anatomy",
+  "architecture",
+  "art",
+  "astronomy",
+  "aviation",
+  "biology",
+  "botany",
+  "business",
+  "chemistry",
+  "computing",
+  "cooking",
+  "economics",
+  "education",
+  "engineering",
+  "finance",
+  "geography",
+  "geology",
+  "grammar",
+  "history",
+  "law",
+  "linguistics",
+  "literature",
+  "mathematics",
+  "medicine",
+  "military",
+  "music",
+  "mythology",
+  "nautical",
+  "philosophy",
+  "physics",
+  "politics",
+  "psychology",
+  "religion",
+  "sport",
+  "zoology",
 ];
 
 const LABELS = new Set([...USAGE_LABELS, ...SUBJECT_LABELS]);
@@ -112,7 +152,10 @@ export function parseTransliteratedTerm(spelling: string, transliteration: strin
   return { spelling, transliteration };
 }
 
-export function parsePersianEquivalents(gloss: string, transliterationColumn: string): PersianTerm[] {
+export function parsePersianEquivalents(
+  gloss: string,
+  transliterationColumn: string
+): PersianTerm[] {
   if (/[A-Za-z]/.test(parsePersianText(gloss))) {
     throw new RowError(`Latin letters in equivalents "${gloss}"`);
   }
@@ -126,7 +169,9 @@ export function parsePersianEquivalents(gloss: string, transliterationColumn: st
   if (new Set(spellings).size < spellings.length) {
     throw new RowError(`repeated equivalent in "${gloss}"`);
   }
-  return spellings.map((spelling, index) => parseTransliteratedTerm(spelling, transliterations[index]));
+  return spellings.map((spelling, index) =>
+    parseTransliteratedTerm(spelling, transliterations[index])
+  );
 }
 
 export function parseIpa(column: string): string {

@@ -42,7 +42,11 @@ const SHORT_FINAL_SYLLABLE_PATTERN = /(?:^|[^aeiou]|qu)[aeiou][bdfgklmnprstvz]$/
  * when `isFinalSyllableStressed` (beginning, but visiting). A final l has both spellings
  * (travelled, traveled).
  */
-export function addSuffix(word: string, suffix: SuffixKind, isFinalSyllableStressed: boolean): string[] {
+export function addSuffix(
+  word: string,
+  suffix: SuffixKind,
+  isFinalSyllableStressed: boolean
+): string[] {
   const rule = SPELLING_RULES[suffix].find(({ ending }) => ending.test(word))!;
   const spellings = rule.replacements.map((replacement) => word.replace(rule.ending, replacement));
   if (suffix === "s" || !SHORT_FINAL_SYLLABLE_PATTERN.test(word)) {

@@ -48,7 +48,10 @@ export function throwOnErrors(errors: string[]): void {
 /** Throws an InputError that names the file, line and cause of each malformed row. */
 export function readLexicon(dataDirectory: string): Lexicon {
   const errors: string[] = [];
-  function readRows<Row extends object>(source: string, parseRow: (columns: string[]) => Row): Located<Row>[] {
+  function readRows<Row extends object>(
+    source: string,
+    parseRow: (columns: string[]) => Row
+  ): Located<Row>[] {
     return parseTsvLines(readTsvLines(dataDirectory, source), parseRow, errors);
   }
 
@@ -61,8 +64,12 @@ export function readLexicon(dataDirectory: string): Lexicon {
     pronunciations: readRows("pronunciations", parsePronunciationRow),
     irregularVerbs: readRows("irregular-verbs.tsv", parseIrregularVerbRow),
     irregularForms: readRows("irregular-forms.tsv", parseIrregularFormRow),
-    englishSpellings: readRows("spellings/english.tsv", (columns) => parseSpellingRow(columns, parseEnglishHeadword)),
-    persianSpellings: readRows("spellings/persian.tsv", (columns) => parseSpellingRow(columns, parsePersianTerm)),
+    englishSpellings: readRows("spellings/english.tsv", (columns) =>
+      parseSpellingRow(columns, parseEnglishHeadword)
+    ),
+    persianSpellings: readRows("spellings/persian.tsv", (columns) =>
+      parseSpellingRow(columns, parsePersianTerm)
+    ),
     persianVerbs: readRows("persian-verbs.tsv", parsePersianVerbRow),
     clips: readRows("audio-clips", parseClipRow),
   };

@@ -9,8 +9,14 @@ import type { Located } from "./tsv";
 
 function listPersianTerms(lexicon: Lexicon): Located<PersianTerm>[] {
   return [
-    ...lexicon.persianSenses.map(({ headword, transliteration, location }) => ({ spelling: headword, transliteration, location })),
-    ...lexicon.englishSenses.flatMap(({ equivalents, location }) => equivalents.map((term) => ({ ...term, location }))),
+    ...lexicon.persianSenses.map(({ headword, transliteration, location }) => ({
+      spelling: headword,
+      transliteration,
+      location,
+    })),
+    ...lexicon.englishSenses.flatMap(({ equivalents, location }) =>
+      equivalents.map((term) => ({ ...term, location }))
+    ),
   ];
 }
 
@@ -23,14 +29,20 @@ export function listUnknownTokens(lexicon: Lexicon): string[] {
   );
   return uniqueBy(tokens, ({ token }) => token)
     .filter(({ token }) => token !== "" && !trie.has(token) && !trie.has(token.replace(/ی$/, "")))
-    .map(({ token, spelling, location }) => `${location}: unknown token "${token}" in "${spelling}"`);
+    .map(
+      ({ token, spelling, location }) => `${location}: unknown token "${token}" in "${spelling}"`
+    );
 }
 
 /** Lists the Persian spellings with more than one reading: homographs, or slips. */
 export function listConflictingReadings(lexicon: Lexicon): string[] {
-  return [...groupBy(listPersianTerms(lexicon), ({ spelling }) => spelling)].flatMap(([spelling, terms]) => {
-    const readings = uniqueBy(terms, ({ transliteration }) => getReadingKey(transliteration));
-    const description = readings.map(({ transliteration, location }) => `${transliteration} (${location})`);
-    return readings.length > 1 ? [`"${spelling}" is read as ${description.join(", ")}`] : [];
-  });
+  return [...groupBy(listPersianTerms(lexicon), ({ spelling }) => spelling)].flatMap(
+    ([spelling, terms]) => {
+      const readings = uniqueBy(terms, ({ transliteration }) => getReadingKey(transliteration));
+      const description = readings.map(
+        ({ transliteration, location }) => `${transliteration} (${location})`
+      );
+      return readings.length > 1 ? [`"${spelling}" is read as ${description.join(", ")}`] : [];
+    }
+  );
 }

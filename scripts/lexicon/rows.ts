@@ -1,4 +1,10 @@
-import { FORM_KINDS, type Accent, type FormKind, type IrregularVerb, type PartOfSpeech } from "../../core/dictionary/types";
+import {
+  FORM_KINDS,
+  type Accent,
+  type FormKind,
+  type IrregularVerb,
+  type PartOfSpeech,
+} from "../../core/dictionary/types";
 import {
   parseEnglishHeadword,
   parseEnglishText,
@@ -111,7 +117,10 @@ export function parseIrregularFormRow(columns: string[]): IrregularFormRow {
 
 export type SpellingRow = { variant: string; standard: string };
 
-export function parseSpellingRow(columns: string[], parseWord: (column: string) => string): SpellingRow {
+export function parseSpellingRow(
+  columns: string[],
+  parseWord: (column: string) => string
+): SpellingRow {
   requireColumnCount(columns, 2, 2);
   return { variant: parseWord(columns[0]), standard: parseWord(columns[1]) };
 }

@@ -6,7 +6,10 @@ export function appliesToSense(selector: string, { pos, note }: SenseRow): boole
 }
 
 /** Chooses among the `rows` of one headword: the row that names `sense`, or else the default. */
-export function selectPronunciation(rows: PronunciationRow[], sense: SenseRow): PronunciationRow | undefined {
+export function selectPronunciation(
+  rows: PronunciationRow[],
+  sense: SenseRow
+): PronunciationRow | undefined {
   return (
     rows.find(({ appliesTo }) => appliesTo.some((selector) => appliesToSense(selector, sense))) ??
     rows.find(({ appliesTo }) => appliesTo.length === 0)

@@ -1,9 +1,36 @@
 /** The consonants that each Persian letter can stand for. "" means that it can be silent. */
 const LETTER_CONSONANTS: Record<string, string[]> = {
-  ب: ["b"], پ: ["p"], ت: ["t"], ث: ["s"], ج: ["j"], چ: ["ch"], ح: ["h"], خ: ["kh"], د: ["d"],
-  ذ: ["z"], ر: ["r"], ز: ["z"], ژ: ["zh"], س: ["s"], ش: ["sh"], ص: ["s"], ض: ["z"], ط: ["t"],
-  ظ: ["z"], غ: ["gh"], ف: ["f"], ق: ["gh"], ک: ["k"], گ: ["g"], ل: ["l"], م: ["m"], ن: ["n"],
-  و: ["v", ""], ؤ: ["v", ""], ه: ["h"], "\u064B": ["n"],
+  ب: ["b"],
+  پ: ["p"],
+  ت: ["t"],
+  ث: ["s"],
+  ج: ["j"],
+  چ: ["ch"],
+  ح: ["h"],
+  خ: ["kh"],
+  د: ["d"],
+  ذ: ["z"],
+  ر: ["r"],
+  ز: ["z"],
+  ژ: ["zh"],
+  س: ["s"],
+  ش: ["sh"],
+  ص: ["s"],
+  ض: ["z"],
+  ط: ["t"],
+  ظ: ["z"],
+  غ: ["gh"],
+  ف: ["f"],
+  ق: ["gh"],
+  ک: ["k"],
+  گ: ["g"],
+  ل: ["l"],
+  م: ["m"],
+  ن: ["n"],
+  و: ["v", ""],
+  ؤ: ["v", ""],
+  ه: ["h"],
+  "\u064B": ["n"],
 };
 
 /** Vowels and the glides y, w and ' are left out: Persian spelling does not determine them. */
@@ -22,7 +49,11 @@ function listConsonantOptions(spelling: string, index: number): string[] {
   if (letter === "ن" && /^[بپ]/.test(remainder)) {
     return ["m", "n"];
   }
-  if (index > 0 && spelling.startsWith(ARABIC_ARTICLE, index - 1) && /^[تثدذرزسشصضطظلن]/.test(remainder)) {
+  if (
+    index > 0 &&
+    spelling.startsWith(ARABIC_ARTICLE, index - 1) &&
+    /^[تثدذرزسشصضطظلن]/.test(remainder)
+  ) {
     return ["l", ""];
   }
   return LETTER_CONSONANTS[letter] ?? [""];

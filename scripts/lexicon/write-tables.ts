@@ -22,16 +22,31 @@ function getFileName(key: string): string {
  * Replaces the files of the `source` directory with `rows`, sorted by headword, one file a letter.
  * The sort is stable, because line order within a headword is sense order.
  */
-export function writeAlphabeticalFiles(dataDirectory: string, source: string, rows: string[][]): void {
+export function writeAlphabeticalFiles(
+  dataDirectory: string,
+  source: string,
+  rows: string[][]
+): void {
   const lines = rows
-    .map((columns) => ({ key: normalizeKey(columns[0]), headword: columns[0], text: `${columns.join("\t")}\n` }))
-    .sort((left, right) => compareStrings(left.key, right.key) || compareStrings(left.headword, right.headword));
+    .map((columns) => ({
+      key: normalizeKey(columns[0]),
+      headword: columns[0],
+      text: `${columns.join("\t")}\n`,
+    }))
+    .sort(
+      (left, right) =>
+        compareStrings(left.key, right.key) || compareStrings(left.headword, right.headword)
+    );
 
   const obsoletePaths = new Set(listTsvFiles(dataDirectory, source));
   for (const [name, letterLines] of groupBy(lines, ({ key }) => getFileName(key))) {
-    const isOversized = Buffer.byteLength(letterLines.map(({ text }) => text).join("")) > MAXIMUM_FILE_BYTE_COUNT;
-    const getPartName = (key: string): string => (key.slice(1) < "m" ? `${name}a-${name}l` : `${name}m-${name}z`);
-    for (const [fileName, fileLines] of groupBy(letterLines, ({ key }) => (isOversized ? getPartName(key) : name))) {
+    const isOversized =
+      Buffer.byteLength(letterLines.map(({ text }) => text).join("")) > MAXIMUM_FILE_BYTE_COUNT;
+    const getPartName = (key: string): string =>
+      key.slice(1) < "m" ? `${name}a-${name}l` : `${name}m-${name}z`;
+    for (const [fileName, fileLines] of groupBy(letterLines, ({ key }) =>
+      isOversized ? getPartName(key) : name
+    )) {
       const filePath = path.join(dataDirectory, source, `${fileName}.tsv`);
       writeFileAtomically(filePath, fileLines.map(({ text }) => text).join(""));
       obsoletePaths.delete(filePath);

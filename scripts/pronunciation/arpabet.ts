@@ -4,9 +4,35 @@ const STRESSES: Stress[] = ["none", "primary", "secondary"];
 
 /** Phones that are missing here are written as their lower-case name. */
 const SYMBOLS: Record<string, string> = {
-  AA: "ɑː", AE: "æ", AH: "ʌ", AO: "ɔː", AW: "aʊ", AY: "aɪ", EH: "e", ER: "ɜː", EY: "eɪ", IH: "ɪ",
-  IY: "iː", OW: "oʊ", OY: "ɔɪ", UH: "ʊ", UW: "uː", AH0: "ə", ER0: "ə", IY0: "i", UW0: "u",
-  CH: "tʃ", DH: "ð", G: "ɡ", HH: "h", JH: "dʒ", NG: "ŋ", SH: "ʃ", TH: "θ", Y: "j", ZH: "ʒ",
+  AA: "ɑː",
+  AE: "æ",
+  AH: "ʌ",
+  AO: "ɔː",
+  AW: "aʊ",
+  AY: "aɪ",
+  EH: "e",
+  ER: "ɜː",
+  EY: "eɪ",
+  IH: "ɪ",
+  IY: "iː",
+  OW: "oʊ",
+  OY: "ɔɪ",
+  UH: "ʊ",
+  UW: "uː",
+  AH0: "ə",
+  ER0: "ə",
+  IY0: "i",
+  UW0: "u",
+  CH: "tʃ",
+  DH: "ð",
+  G: "ɡ",
+  HH: "h",
+  JH: "dʒ",
+  NG: "ŋ",
+  SH: "ʃ",
+  TH: "θ",
+  Y: "j",
+  ZH: "ʒ",
 };
 
 /** Converts a CMU Pronouncing Dictionary entry, such as "W AO1 T ER0". */

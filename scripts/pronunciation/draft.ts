@@ -8,7 +8,13 @@ import { createTranscriber } from "./espeak";
 import { formatPhonemes } from "./phonemes";
 
 /** Inside a phrase these words are not said as they are alone. */
-const WEAK_FORMS = new Map([["a", "ə"], ["an", "ən"], ["the", "ðə"], ["of", "əv"], ["and", "ənd"]]);
+const WEAK_FORMS = new Map([
+  ["a", "ə"],
+  ["an", "ən"],
+  ["the", "ðə"],
+  ["of", "əv"],
+  ["and", "ənd"],
+]);
 
 export type Drafter = (headword: string, pos: PartOfSpeech) => Record<Accent, string>;
 
@@ -18,8 +24,16 @@ export async function createDrafter(knownRows: PronunciationRow[]): Promise<Draf
   const rowsByHeadword = groupBy(knownRows, ({ headword }) => headword);
 
   function draftWord(word: string, pos: PartOfSpeech, accent: Accent): string {
-    const rows = rowsByHeadword.get(word) ?? (word.length > 1 && /[a-z]/.test(word) ? rowsByHeadword.get(word.toLowerCase()) : undefined);
-    const knownRow = selectPronunciation(rows ?? [], { headword: word, pos, gloss: "", note: "", labels: [] });
+    const rows =
+      rowsByHeadword.get(word) ??
+      (word.length > 1 && /[a-z]/.test(word) ? rowsByHeadword.get(word.toLowerCase()) : undefined);
+    const knownRow = selectPronunciation(rows ?? [], {
+      headword: word,
+      pos,
+      gloss: "",
+      note: "",
+      labels: [],
+    });
     if (knownRow) {
       return knownRow[accent];
     }
@@ -47,5 +61,8 @@ export async function createDrafter(knownRows: PronunciationRow[]): Promise<Draf
       .replace(/(^| )ðə (?=[ˈˌ]?[iɪeæɑɒɔʌɜəao])/g, "$1ði ");
   }
 
-  return (headword, pos) => ({ us: draftHeadword(headword, pos, "us"), uk: draftHeadword(headword, pos, "uk") });
+  return (headword, pos) => ({
+    us: draftHeadword(headword, pos, "us"),
+    uk: draftHeadword(headword, pos, "uk"),
+  });
 }

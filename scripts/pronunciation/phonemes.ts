@@ -10,7 +10,8 @@ const ONSET_PATTERN =
   /^(?:[^ŋ]|tʃ|dʒ|[pbkɡfs]l|[pbtdkɡfθʃ]r|[tdkɡθs]w|[pbtdkɡfvmnhθ]j|s[ptkmnf]|s[ptk][rj]|spl|skw)$/;
 
 function findSyllableStart(phonemes: Phoneme[], vowelIndex: number): number {
-  const clusterStart = phonemes.slice(0, vowelIndex).findLastIndex(({ stress }) => stress !== null) + 1;
+  const clusterStart =
+    phonemes.slice(0, vowelIndex).findLastIndex(({ stress }) => stress !== null) + 1;
   if (clusterStart === 0) {
     return 0;
   }
@@ -32,7 +33,9 @@ export function formatPhonemes(phonemes: Phoneme[]): string {
   const primaryIndex = phonemes.findLastIndex(({ stress }) => stress === "primary");
   const marks = new Map<number, string>();
   if (vowelIndexes.length > 1 && primaryIndex !== -1) {
-    const secondaryIndex = vowelIndexes.find((index) => index < primaryIndex && phonemes[index].stress !== "none");
+    const secondaryIndex = vowelIndexes.find(
+      (index) => index < primaryIndex && phonemes[index].stress !== "none"
+    );
     if (secondaryIndex !== undefined) {
       marks.set(findSyllableStart(phonemes, secondaryIndex), STRESS_MARKS.secondary);
     }

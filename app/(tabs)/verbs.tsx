@@ -1,0 +1,1 @@
+export { VerbsScreen as default } from "../../components/verbs/VerbsScreen";

@@ -1,0 +1,1 @@
+export { BadLinkScreen as default } from "../components/message/MessageScreen";

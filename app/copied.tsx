@@ -1,0 +1,1 @@
+export { CopiedWordScreen as default } from "../components/copied-word/CopiedWordScreen";

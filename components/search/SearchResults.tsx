@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { CARD_RADIUS, GUTTER } from "../../constants/spacing";
+import { STRINGS } from "../../constants/strings";
+import { describeForm } from "../../core/dictionary/form-description";
+import type { SearchResult } from "../../core/dictionary/types";
+import { getWordId } from "../../core/dictionary/word";
+import { createStyleHook } from "../../hooks/useColors";
+import type { FinishedSearch } from "../../hooks/useSearch";
+import { CardSegment } from "../card/Card";
+import { Message } from "../message/Message";
+import { ScreenList, ScreenScroll } from "../screen/ScreenScroll";
+import { WordCard } from "../word-row/WordCard";
+import { WordRow } from "../word-row/WordRow";
+
+/** About this many rows are visible above the keyboard. */
+const VISIBLE_ROW_COUNT = 4;
+
+/** A Persian lemma is left out of the description, which is set in the English font. */
+function describeMatch(result: SearchResult): string | undefined {
+  if (result.matchType !== "inflected") {
+    return undefined;
+  }
+  return describeForm(
+    [result.formKind],
+    result.lang === "en" ? result.headword : `this ${result.pos}`
+  );
+}
+
+export function SearchResults({
+  search: { query, outcome },
+}: {
+  search: FinishedSearch;
+}): ReactNode {
+  const styles = useStyles();
+  if (!outcome) {
+    return (
+      <ScreenScroll>
+        <Message icon="error" title={STRINGS.search.failed} hint={STRINGS.search.failedHint} />
+      </ScreenScroll>
+    );
+  }
+
+  const { results, suggestions } = outcome;
+  if (results.length === 0) {
+    return (
+      <ScreenScroll>
+        <Message
+          icon="noMatch"
+          title={STRINGS.search.noMatch}
+          hint={suggestions.length === 0 ? STRINGS.search.noMatchHint : undefined}
+        />
+        {suggestions.length > 0 && (
+          <WordCard label={STRINGS.search.suggestions} words={suggestions} />
+        )}
+      </ScreenScroll>
+    );
+  }
+
+  // Inflected matches are listed last, yet "books" nearly always means "book".
+  const inflectedIndex = results.findIndex(({ matchType }) => matchType === "inflected");
+  const pinnedResult =
+    results[0].matchType === "prefix" && inflectedIndex >= VISIBLE_ROW_COUNT
+      ? results[inflectedIndex]
+      : null;
+  return (
+    <>
+      {pinnedResult && (
+        <View style={styles.pinned}>
+          <WordRow word={pinnedResult} detail={describeMatch(pinnedResult)} />
+        </View>
+      )}
+      <ScreenList
+        items={results}
+        query={query}
+        getKey={getWordId}
+        renderItem={(result, index) => (
+          <CardSegment index={index} count={results.length}>
+            <WordRow word={result} detail={describeMatch(result)} typedPrefix={query.trim()} />
+          </CardSegment>
+        )}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  pinned: {
+    marginHorizontal: GUTTER,
+    marginBottom: 10,
+    overflow: "hidden",
+    borderRadius: CARD_RADIUS,
+    borderWidth: 1.5,
+    borderColor: colors.accentSurface,
+  },
+}));

@@ -1,0 +1,16 @@
+import type { Language, PartOfSpeech, Sense } from "./types";
+
+export type SenseGroup = { pos: PartOfSpeech; senses: Sense[] };
+
+/** Groups keep the order of their first sense. */
+export function groupSenses(senses: Sense[]): SenseGroup[] {
+  return [...new Set(senses.map(({ pos }) => pos))].map((pos) => ({
+    pos,
+    senses: senses.filter((sense) => sense.pos === pos),
+  }));
+}
+
+export function formatSenseNumber(number: number, lang: Language): string {
+  const digits = String(number);
+  return lang === "fa" ? digits.replace(/\d/g, (digit) => "۰۱۲۳۴۵۶۷۸۹"[Number(digit)]) : digits;
+}

@@ -1,0 +1,79 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioSource } from "expo-audio";
+import * as Speech from "expo-speech";
+import { CLIP_LOADERS } from "../../assets/databases/clip-index";
+import type { Accent } from "../../core/dictionary/types";
+import type { PlaybackOptions, Speaker } from "../../core/pronunciation/play-order";
+import { ACCENT_LOCALES, selectVoice } from "../../core/pronunciation/voices";
+
+const STATUS_INTERVAL_MS = 100;
+
+function configureAudioSession(): Promise<void> {
+  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
+}
+
+async function playSource(
+  source: AudioSource,
+  { signal, onStart }: PlaybackOptions
+): Promise<void> {
+  await configureAudioSession();
+  if (signal.aborted) {
+    return;
+  }
+  const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+  try {
+    await new Promise<void>((resolve, reject) => {
+      signal.addEventListener("abort", () => resolve());
+      player.addListener("playbackStatusUpdate", ({ error, didJustFinish, playing }) => {
+        if (error) {
+          reject(new Error(error));
+        } else if (didJustFinish) {
+          resolve();
+        } else if (playing) {
+          onStart();
+        }
+      });
+      player.play();
+    });
+  } finally {
+    player.removeAllListeners("playbackStatusUpdate");
+    player.pause();
+    player.remove();
+    player.release();
+  }
+}
+
+async function speak(
+  text: string,
+  accent: Accent,
+  { signal, onStart }: PlaybackOptions
+): Promise<void> {
+  await configureAudioSession();
+  const voices = (await Speech.getAvailableVoicesAsync()).map(
+    ({ identifier, language, quality }) => ({
+      identifier,
+      language,
+      isEnhanced: quality === Speech.VoiceQuality.Enhanced,
+    })
+  );
+  if (signal.aborted) {
+    return;
+  }
+  signal.addEventListener("abort", () => void Speech.stop());
+  await new Promise<void>((resolve, reject) =>
+    Speech.speak(text, {
+      // Android ignores the country in `language`, so the accent has to come from `voice`.
+      language: ACCENT_LOCALES[accent],
+      voice: selectVoice(voices, accent)?.identifier,
+      onStart,
+      onDone: resolve,
+      onStopped: resolve,
+      onError: reject,
+    })
+  );
+}
+
+export const speaker: Speaker = {
+  playBundledClip: async (fileName, options) => playSource(CLIP_LOADERS[fileName](), options),
+  playFile: (uri, options) => playSource({ uri }, options),
+  speak,
+};
