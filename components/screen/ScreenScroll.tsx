@@ -1,24 +1,42 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type ViewStyle,
+} from "react-native";
 import { GUTTER, ROW_HEIGHT } from "../../constants/spacing";
 import { useBottomInset } from "../../contexts/BottomInsetContext";
 
-function useScrollProps(): Pick<
-  ScrollViewProps,
-  "style" | "contentContainerStyle" | "keyboardDismissMode" | "keyboardShouldPersistTaps"
-> {
-  return {
-    style: styles.scroll,
-    contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: useBottomInset() + GUTTER },
-    keyboardDismissMode: "on-drag",
-    // The first tap on a row opens it, and does not only hide the keyboard.
-    keyboardShouldPersistTaps: "handled",
-  };
+/** A drag hides the keyboard, and the first tap on a row opens that row. */
+function renderScrollView({
+  onScrollBeginDrag,
+  ...props
+}: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={(event) => {
+        Keyboard.dismiss();
+        onScrollBeginDrag?.(event);
+      }}
+    />
+  );
+}
+
+function useContentPadding(): ViewStyle {
+  return { paddingLeft: GUTTER, paddingRight: GUTTER, paddingBottom: useBottomInset() + GUTTER };
 }
 
 export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollView {...useScrollProps()}>{children}</ScrollView>;
+  return renderScrollView({
+    style: styles.scroll,
+    contentContainerStyle: useContentPadding(),
+    children,
+  });
 }
 
 type ListProps<Item> = {
@@ -46,9 +64,11 @@ export function ScreenList<Item>({ items, getKey, renderItem, query }: ListProps
       extraData={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
+      renderScrollComponent={renderScrollView}
       estimatedItemSize={ROW_HEIGHT}
       recycleItems
-      {...useScrollProps()}
+      style={styles.scroll}
+      contentContainerStyle={useContentPadding()}
     />
   );
 }

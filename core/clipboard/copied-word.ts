@@ -3,6 +3,12 @@ import type { UserStore } from "../user-data/store";
 import { setWidgetSnapshot } from "../user-data/widget-snapshot";
 import { createSnapshot, selectCopiedPhrase, type WidgetSnapshot } from "./snapshot";
 
+/**
+ * A tap on the widget's refresh control also brings the app to the foreground, in either order.
+ * Within this time of each other the two share one read, so the paste prompt shows once.
+ */
+export const REFRESH_LINK_WINDOW_MS = 500;
+
 export interface Clipboard {
   /** Does not show the system's paste prompt. */
   hasText(): Promise<boolean>;
@@ -41,7 +47,7 @@ export function createCopiedWordReader({
   widget,
 }: Dependencies): CopiedWordReader {
   let activeRead: Promise<CopiedWordOutcome> | null = null;
-  let readCount = 0;
+  let lastReadEndTime = -Infinity;
 
   async function readClipboard(): Promise<CopiedWordOutcome> {
     const copiedText = (await clipboard.hasText()) ? await clipboard.readText() : "";
@@ -55,19 +61,23 @@ export function createCopiedWordReader({
     return snapshot ? { status: "found", snapshot } : { status: "noEntry" };
   }
 
-  // Tapping refresh also brings the app to the foreground. Sharing the read avoids a second prompt.
   function refresh(): Promise<CopiedWordOutcome> {
-    readCount++;
     activeRead ??= readClipboard()
       .catch((): CopiedWordOutcome => ({ status: "unread" }))
-      .finally(() => (activeRead = null));
+      .finally(() => {
+        activeRead = null;
+        lastReadEndTime = Date.now();
+      });
     return activeRead;
   }
 
   async function refreshIfInstalled(): Promise<void> {
-    const earlierReadCount = readCount;
-    const isInstalled = await widget.isInstalled().catch(() => false);
-    if (isInstalled && readCount === earlierReadCount) {
+    const foregroundTime = Date.now();
+    if (!(await widget.isInstalled().catch(() => false))) {
+      return;
+    }
+    await new Promise((resolve) => setTimeout(resolve, REFRESH_LINK_WINDOW_MS));
+    if (lastReadEndTime < foregroundTime - REFRESH_LINK_WINDOW_MS) {
       await refresh();
     }
   }

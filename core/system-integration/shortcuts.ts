@@ -19,15 +19,13 @@ export function listShortcuts(history: HistoryItem[]): Shortcut[] {
   return [
     { url: createFixedUrl("newSearch"), title: "New search", icon: "search" },
     { url: createFixedUrl("favourites"), title: "Favourites", icon: "favourite" },
-    ...history
-      .slice(0, RECENT_WORD_COUNT)
-      .map(
-        (item): Shortcut => ({
-          url: createEntryUrl(item),
-          title: item.headword,
-          subtitle: shortenGloss(item.gloss),
-          icon: "recent",
-        })
-      ),
+    ...history.slice(0, RECENT_WORD_COUNT).map(
+      (item): Shortcut => ({
+        url: createEntryUrl(item),
+        title: item.headword,
+        subtitle: shortenGloss(item.gloss),
+        icon: "recent",
+      })
+    ),
   ];
 }

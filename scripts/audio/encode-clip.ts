@@ -1,67 +1,79 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
-const TARGET_MEAN_DB = -20;
-const MAXIMUM_PEAK_DB = -1.5;
-/** Sound this far below the clip's own peak counts as silence. */
-const SILENCE_BELOW_PEAK_DB = 38;
-const ENCODER_OPTIONS = [
-  "-ac",
-  "1",
-  "-ar",
-  "22050",
-  "-c:a",
-  "aac",
-  "-b:a",
-  "32k",
-  "-map_metadata",
-  "-1",
-  "-f",
-  "ipod",
-];
+export const SAMPLE_RATE_HZ = 22_050;
 
-/** Returns ffmpeg's log. */
-export async function runFfmpeg(options: string[]): Promise<string> {
-  const { stderr } = await promisify(execFile)("ffmpeg", [
-    "-hide_banner",
-    "-nostdin",
-    "-y",
-    ...options,
-  ]);
-  return stderr;
+const FRAME_LENGTH = SAMPLE_RATE_HZ / 50;
+/** A 20 ms frame that is 35 dB below the loudest one counts as silence. */
+const SILENCE_RATIO = 10 ** (-35 / 20);
+/** 80 ms is kept on each side, for quiet consonants. */
+const MARGIN_FRAME_COUNT = 4;
+/** -20 dB of full scale. */
+const TARGET_LEVEL = 0.1;
+const MAXIMUM_PEAK = 0.84;
+const FORMAT_OPTIONS = ["-ac", "1", "-ar", String(SAMPLE_RATE_HZ)];
+
+export async function runFfmpeg(options: string[]): Promise<Buffer> {
+  const { stdout } = await promisify(execFile)(
+    "ffmpeg",
+    ["-v", "error", "-nostdin", "-y", ...options],
+    {
+      encoding: "buffer",
+      maxBuffer: 64 * 2 ** 20,
+    }
+  );
+  return stdout;
 }
 
-export async function measureVolume(
-  filePath: string,
-  filters: string[] = []
-): Promise<{ meanDb: number; peakDb: number }> {
-  const log = await runFfmpeg([
-    "-i",
-    filePath,
-    "-af",
-    [...filters, "volumedetect"].join(","),
-    "-f",
-    "null",
-    "-",
-  ]);
-  const [meanDb, peakDb] = [/mean_volume: (\S+)/, /max_volume: (\S+)/].map((pattern) =>
-    Number(pattern.exec(log)?.[1])
+export async function decodeSamples(filePath: string): Promise<Float32Array> {
+  const bytes = await runFfmpeg(["-i", filePath, ...FORMAT_OPTIONS, "-f", "f32le", "-"]);
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
+
+/** Returns the root mean square. */
+export function measureLevel(samples: Float32Array): number {
+  return Math.sqrt(samples.reduce((total, sample) => total + sample ** 2, 0) / samples.length);
+}
+
+// ffmpeg's own filters do not suit single words: silenceremove empties some clips in version 5,
+// and loudnorm needs three seconds of sound.
+function findSoundRange(samples: Float32Array): [start: number, end: number] {
+  const levels = Array.from({ length: Math.ceil(samples.length / FRAME_LENGTH) }, (_, index) =>
+    measureLevel(samples.subarray(index * FRAME_LENGTH, (index + 1) * FRAME_LENGTH))
   );
-  if (!Number.isFinite(meanDb + peakDb)) {
+  const silenceLevel = Math.max(0, ...levels) * SILENCE_RATIO;
+  if (silenceLevel === 0) {
     throw new Error("the recording has no sound");
   }
-  return { meanDb, peakDb };
+  const isSounding = (level: number): boolean => level > silenceLevel;
+  const startFrame = Math.max(0, levels.findIndex(isSounding) - MARGIN_FRAME_COUNT);
+  const endFrame = levels.findLastIndex(isSounding) + 1 + MARGIN_FRAME_COUNT;
+  return [startFrame * FRAME_LENGTH, endFrame * FRAME_LENGTH];
 }
 
 /** Trims silence, levels the loudness and writes mono AAC. */
 export async function encodeClip(sourcePath: string, outputPath: string): Promise<void> {
-  const thresholdDb = (await measureVolume(sourcePath)).peakDb - SILENCE_BELOW_PEAK_DB;
-  // The margin keeps quiet consonants. Reversing twice applies the same trim to the end.
-  const trimStart = `silenceremove=start_periods=1:start_threshold=${thresholdDb}dB:start_silence=0.08`;
-  const trimFilters = [trimStart, "areverse", trimStart, "areverse"];
-  // A word is too short for ffmpeg's loudnorm filter, which needs three seconds.
-  const { meanDb, peakDb } = await measureVolume(sourcePath, trimFilters);
-  const gainDb = Math.min(TARGET_MEAN_DB - meanDb, MAXIMUM_PEAK_DB - peakDb);
-  const filters = [...trimFilters, `volume=${gainDb.toFixed(1)}dB`].join(",");
-  await runFfmpeg(["-i", sourcePath, "-vn", "-af", filters, ...ENCODER_OPTIONS, outputPath]);
+  const samples = await decodeSamples(sourcePath);
+  const [start, end] = findSoundRange(samples);
+  const sound = samples.subarray(start, end);
+  const peak = sound.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
+  const gain = Math.min(TARGET_LEVEL / measureLevel(sound), MAXIMUM_PEAK / peak);
+  const filters = `aresample=${SAMPLE_RATE_HZ},asetpts=N/SR/TB,atrim=start_sample=${start}:end_sample=${end},asetpts=N/SR/TB,volume=${gain}`;
+  await runFfmpeg([
+    "-i",
+    sourcePath,
+    "-vn",
+    "-af",
+    filters,
+    ...FORMAT_OPTIONS,
+    "-c:a",
+    "aac",
+    "-b:a",
+    "32k",
+    "-map_metadata",
+    "-1",
+    "-f",
+    "ipod",
+    outputPath,
+  ]);
 }

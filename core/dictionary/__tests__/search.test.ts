@@ -1,0 +1,254 @@
+import fc from "fast-check";
+import { openBuiltDictionary } from "../../../dev/testing/node-storage";
+import { listHeadwords } from "../../../dev/testing/words";
+import { countEdits } from "../edit-distance";
+import { normalizeKey } from "../normalization";
+import { searchEntries, searchWithSuggestions } from "../search";
+import { suggestWords } from "../suggestions";
+
+const database = openBuiltDictionary();
+
+async function listMatches(query, matchTypes = ["exact", "prefix", "inflected"]) {
+  return listHeadwords(
+    (await searchEntries(database, query)).filter(({ matchType }) => matchTypes.includes(matchType))
+  );
+}
+
+async function listSuggestions(query) {
+  return listHeadwords((await searchWithSuggestions(database, query)).suggestions);
+}
+
+describe("exact matches", () => {
+  test.each([
+    ["کتاب خانه", "کتابخانه"],
+    ["کتاب\u200Cخانه", "کتابخانه"],
+    ["icecream", "ice cream"],
+    ["e-mail", "email"],
+    ["  give   up ", "give up"],
+    ["set up", "set up"],
+    ["setup", "setup"],
+    ["\u0643ل\u064Aد", "کلید"],
+    ["\uFEB3\uFEFC\uFEE1", "سلام"],
+    ["اسمان", "آسمان"],
+    ["تاثیر", "تأثیر"],
+    ["مساله", "مسئله"],
+    ["مسوول", "مسئول"],
+    ["اطاق", "اتاق"],
+    ["خان\u06C0", "خانه"],
+    ["خانه\u0654", "خانه"],
+    ["خانه\u200Cی", "خانه"],
+    ["مُعَلِّم", "معلم"],
+    ["café", "cafe"],
+    ["\uFB01nal", "final"],
+    ["don’t", "don't"],
+    ["we're", "we're"],
+    ["were", "were"],
+    ["dic\u00ADtion\u00ADary", "dictionary"],
+    ["\u200Fدرخت\u200E", "درخت"],
+    ["“garden?”", "garden"],
+    ["(باغ).", "باغ"],
+    ["e.g.", "e.g."],
+    ["Polish", "Polish"],
+    ["polish", "polish"],
+    ["colour", "colour"],
+    ["went", "went"],
+  ])("%j lists %s first", async (query, expectedHeadword) => {
+    expect((await searchEntries(database, query))[0]).toMatchObject({
+      headword: expectedHeadword,
+      matchType: "exact",
+    });
+  });
+
+  test.each(["%", "_", "a%", "appl_", "' OR 1=1 --", '"', "?"])(
+    "%j is plain text with no results",
+    async (query) => {
+      expect(await listMatches(query)).toEqual([]);
+    }
+  );
+});
+
+describe("order", () => {
+  test.each(["a", "con", "cour", "ک", "کتاب"])(
+    "the prefix matches of %s are the most frequent ones, in order",
+    async (prefix) => {
+      const matches = await listMatches(prefix, ["prefix"]);
+      const expectedRows = await database.getAll(
+        "SELECT headword FROM entry WHERE norm_key LIKE ? ORDER BY frequency_rank LIMIT ?",
+        [`${prefix}_%`, matches.length]
+      );
+      expect(matches.length).toBeGreaterThan(10);
+      expect(matches).toEqual(listHeadwords(expectedRows));
+    }
+  );
+
+  test("a full list of 50 still ends with the inflected match", async () => {
+    const results = await searchEntries(database, "is");
+    expect(results).toHaveLength(50);
+    expect(results.map(({ matchType }) => matchType[0]).join("")).toMatch(/^e+p+i+$/);
+    expect(listHeadwords(results)).toContain("be");
+  });
+
+  test("an inflected match lists the sense of the matching part of speech", async () => {
+    expect(
+      (await searchEntries(database, "booked")).find(({ headword }) => headword === "book")
+    ).toMatchObject({ pos: "verb", formKind: "past" });
+  });
+
+  test("an inflection does not list phrases that only share its letters", async () => {
+    expect(await listMatches("takes")).not.toContain("take sides");
+  });
+});
+
+describe("inflected matches", () => {
+  test.each([
+    ["saw", "see"],
+    ["studies", "study"],
+    ["stopped", "stop"],
+    ["visited", "visit"],
+    ["travelled", "travel"],
+    ["dying", "die"],
+    ["happiest", "happy"],
+    ["mice", "mouse"],
+    ["firemen", "fireman"],
+    ["children's", "child"],
+    ["teachers’", "teacher"],
+    ["gave up", "give up"],
+    ["gave it up", "give up"],
+    ["made up her mind", "make up one's mind"],
+    ["ice creams", "ice cream"],
+    ["to wander", "wander"],
+    ["گل\u200Cها", "گل"],
+    ["کتابهایم", "کتاب"],
+    ["خانه‌ای", "خانه"],
+    ["دوستانشان", "دوست"],
+    ["بزرگتر", "بزرگ"],
+    ["پرندگان", "پرنده"],
+    ["می\u200Cروم", "رفتن"],
+    ["نمی دانستند", "دانستن"],
+    ["گفته بودیم", "گفتن"],
+    ["خواهند رفت", "رفتن"],
+    ["نیامدند", "آمدن"],
+    ["بیفتد", "افتادن"],
+    ["برمی‌گردم", "برگشتن"],
+    ["کار می\u200Cکنم", "کار کردن"],
+    ["میخوام", "خواستن"],
+    ["نمیرم", "رفتن"],
+  ])("%s finds %s", async (query, expectedHeadword) => {
+    expect(await listMatches(query, ["inflected"])).toContain(expectedHeadword);
+  });
+
+  test.each([
+    ["begining", "begin"],
+    ["stoped", "stop"],
+    ["goed", "go"],
+    ["hoping", "hop"],
+    ["corner", "corn"],
+    ["beautifuler", "beautiful"],
+    ["rivered", "river"],
+    ["کتابتر", "کتاب"],
+    ["دختر", "دخ"],
+    ["می‌کتابم", "کتاب"],
+  ])("%s must not find %s", async (query, headword) => {
+    expect(await listMatches(query, ["inflected"])).not.toContain(headword);
+  });
+});
+
+describe("suggestions", () => {
+  test.each([
+    ["recieve", "receive"],
+    ["begining", "beginning"],
+    ["definately", "definitely"],
+    ["stoped", "stop"],
+    ["حاظر", "حاضر"],
+    ["hkshk", "انسان"],
+    [";jhf", "کتاب"],
+    ["زاشهق", "chair"],
+    ["khodahafez", "خداحافظ"],
+    ["ghashang", "قشنگ"],
+    ["qashang", "قشنگ"],
+    ["doost", "دوست"],
+    ["kheili", "خیلی"],
+  ])("%s suggests %s first", async (query, expectedHeadword) => {
+    expect((await listSuggestions(query))[0]).toBe(expectedHeadword);
+  });
+
+  test("a query with results has no suggestions", async () => {
+    expect(await listSuggestions("river")).toEqual([]);
+  });
+
+  test("there are at most five", async () => {
+    expect(await listSuggestions("bqt")).toHaveLength(5);
+  });
+
+  test("a word three edits away is not suggested", async () => {
+    expect(await listSuggestions("dixtixnaxy")).not.toContain("dictionary");
+  });
+
+  test("an offensive word is not suggested", async () => {
+    expect(await listSuggestions("fcuk")).not.toContain("fuck");
+  });
+
+  test("a query over 100 characters runs no statement", async () => {
+    const getAll = jest.fn();
+    expect(await searchWithSuggestions({ getAll }, "a".repeat(101))).toEqual({
+      results: [],
+      suggestions: [],
+    });
+    expect(getAll).not.toHaveBeenCalled();
+  });
+
+  test("a keystroke with suggestions runs at most three statements", async () => {
+    const getAll = jest.fn(database.getAll);
+    await searchWithSuggestions({ getAll }, "“recieve”");
+    expect(getAll.mock.calls.length).toBeLessThanOrEqual(3);
+  });
+});
+
+describe("properties", () => {
+  test("no Unicode string throws", async () => {
+    const property = fc.asyncProperty(
+      fc.string({ unit: "binary", maxLength: 30 }),
+      async (query) => {
+        expect((await searchWithSuggestions(database, query)).results.length).toBeLessThanOrEqual(
+          50
+        );
+      }
+    );
+    await fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
+  test("a headword finds itself first", async () => {
+    const entries = await database.getAll("SELECT headword FROM entry");
+    const property = fc.asyncProperty(fc.nat(entries.length - 1), async (index) => {
+      expect((await listMatches(entries[index].headword))[0]).toBe(entries[index].headword);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 3000 });
+  });
+
+  test("a headword that shares its key with another finds itself first", async () => {
+    const entries = await database.getAll(
+      "SELECT headword FROM entry WHERE norm_key IN (SELECT norm_key FROM entry GROUP BY norm_key HAVING COUNT(*) > 1)"
+    );
+    for (const { headword } of entries) {
+      expect((await listMatches(headword))[0]).toBe(headword);
+    }
+  });
+
+  test("any two substitutions in a long word still suggest it", async () => {
+    const letter = fc.constantFrom(..."abcdefghijklmnopqrstuvwxyz");
+    const edit = fc.tuple(fc.nat(9), letter);
+    const property = fc.asyncProperty(
+      fc.constantFrom("dictionary", "university", "strawberry"),
+      edit,
+      edit,
+      async (word, ...edits) => {
+        const query = edits
+          .reduce((letters, [index, value]) => letters.with(index, value), [...word])
+          .join("");
+        expect(countEdits(normalizeKey(query), word)).toBeLessThanOrEqual(2);
+        expect(listHeadwords(await suggestWords(database, query))).toContain(word);
+      }
+    );
+    await fc.assert(property, { seed: 1, numRuns: 150 });
+  });
+});
