@@ -28,7 +28,7 @@ export const STRINGS = {
     damaged: "Dictionary data damaged — reinstall",
     damagedHint: "Delete Daricheh and install it again to restore the dictionary.",
     storageFull: "Not enough storage",
-    storageFullHint: (megabytes: number) =>
+    storageFullHint: (megabytes: number): string =>
       `The dictionary needs about ${megabytes} MB. Free up some space, then try again.`,
     retry: "Try again",
     userDataProblems: {
@@ -51,7 +51,7 @@ export const STRINGS = {
     suggestions: "Did you mean",
     failed: "Search didn’t work",
     failedHint: "Try again. If it keeps happening, restart the app.",
-    resultCount: (count: number) => (count === 1 ? "1 result" : `${count} results`),
+    resultCount: (count: number): string => (count === 1 ? "1 result" : `${count} results`),
     newSearch: "New search",
   },
   entry: {
@@ -59,7 +59,7 @@ export const STRINGS = {
     shareFailed: "Couldn’t open the share sheet.",
     addFavourite: "Add to favourites",
     removeFavourite: "Remove from favourites",
-    play: (accent: Accent) => `Play ${ACCENT_NAMES[accent]} pronunciation`,
+    play: (accent: Accent): string => `Play ${ACCENT_NAMES[accent]} pronunciation`,
     audioUnavailable: "Audio unavailable",
     copy: "Copy meaning",
     copied: "Meaning copied",
@@ -71,7 +71,8 @@ export const STRINGS = {
     noMoreExamples: "No more examples",
     failed: "Couldn’t open this word",
     notFound: "Word not found",
-    notFoundHint: (headword: string) => `“${headword}” isn’t in this edition of the dictionary.`,
+    notFoundHint: (headword: string): string =>
+      `“${headword}” isn’t in this edition of the dictionary.`,
     badLinkHint: "This link doesn’t lead to a word in the dictionary.",
     searchInstead: "Search for a word",
   },
@@ -80,7 +81,7 @@ export const STRINGS = {
     empty: "Words you look up appear here.",
     today: "Today",
     yesterday: "Yesterday",
-    viewCount: (count: number) => `${count} views`,
+    viewCount: (count: number): string => `${count} views`,
     delete: "Delete",
     clearAll: "Clear all",
     clearTitle: "Clear history?",
@@ -97,7 +98,7 @@ export const STRINGS = {
     noMatchHint: "Try part of a word or of its meaning.",
     remove: "Remove",
     removedWord: "Removed",
-    removedWords: (count: number) => `Removed ${count} words`,
+    removedWords: (count: number): string => `Removed ${count} words`,
     undo: "Undo",
   },
   verbs: {
@@ -116,7 +117,7 @@ export const STRINGS = {
     autoplay: "Autoplay on open",
     silentMode: "Audio plays even in silent mode.",
     onlineAudio: "Online audio",
-    onlineAudioHint: "Downloads a recording when none is built in.",
+    onlineAudioHint: "For words with no built-in recording.",
     onlineAudioUnavailable: "This edition has no online audio provider.",
     reading: "Reading",
     fontSize: "Font size",
@@ -124,22 +125,22 @@ export const STRINGS = {
     shakeUnavailable: "This device has no motion sensor.",
     history: "History",
     historyLimit: "History limit",
-    lowerLimitTitle: (limit: number) => `Keep only ${limit} words?`,
-    lowerLimitMessage: (count: number) =>
+    lowerLimitTitle: (limit: number): string => `Keep only ${limit} words?`,
+    lowerLimitMessage: (count: number): string =>
       `The ${count === 1 ? "oldest word" : `${count} oldest words`} will be removed from your history.`,
     lowerLimit: "Remove",
     clearHistory: "Clear history",
     about: "About and data credits",
   },
   about: {
-    version: (version: string) => `Version ${version}`,
+    version: (version: string): string => `Version ${version}`,
     privacy: "Your data",
     privacyText:
       "History, favourites and settings stay on this device and in its backups. There is no account, advertising or tracking. Copied text is read only for the widget, and only a matching dictionary word is kept.",
     onlinePrivacyText:
       "Online audio and examples send the provider only the word and its accent or language.",
     dictionary: "The dictionary",
-    size: (englishCount: string, persianCount: string, exampleCount: string) =>
+    size: (englishCount: string, persianCount: string, exampleCount: string): string =>
       `${englishCount} English entries, ${persianCount} Persian entries and ${exampleCount} example pairs.`,
     authorship:
       "Meanings, transliterations and examples are model-written. Software checked every row, and a model read the most common words and all flagged rows a second time. No human editor has reviewed them, so check anything that matters.",
@@ -148,7 +149,7 @@ export const STRINGS = {
     recordings: "Recordings",
     recordingsText:
       "Recorded by contributors to Wikimedia Commons and the Shtooka project. The clips were trimmed, levelled and re-encoded, and keep their licences.",
-    clipCount: (count: number) => (count === 1 ? "1 clip" : `${count} clips`),
+    clipCount: (count: number): string => (count === 1 ? "1 clip" : `${count} clips`),
     linkFailed: "Couldn’t open the link.",
   },
   widget: {

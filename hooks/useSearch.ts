@@ -1,13 +1,11 @@
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { STRINGS } from "../constants/strings";
 import { useDictionary } from "../contexts/DictionaryContext";
 import { useNewSearch } from "../contexts/NewSearchContext";
 import { useServices } from "../contexts/ServicesContext";
-import { searchWithSuggestions } from "../core/dictionary/search";
+import { DEBOUNCE_MS, searchWithSuggestions } from "../core/dictionary/search";
 import type { SearchOutcome } from "../core/dictionary/types";
 import { openEntry } from "./open-entry";
-
-export const DEBOUNCE_MS = 80;
 
 /** `outcome` is null when the search failed. */
 export type FinishedSearch = { query: string; outcome: SearchOutcome | null };
@@ -24,6 +22,7 @@ export function useSearch(): Search {
   const database = useDictionary();
   const { announce } = useServices();
   const { request: newSearchRequest } = useNewSearch();
+  const [handledRequest, setHandledRequest] = useState(newSearchRequest);
   const [query, setQuery] = useState("");
   const [finishedSearch, setFinishedSearch] = useState<FinishedSearch | null>(null);
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -70,11 +69,12 @@ export function useSearch(): Search {
     }
   }
 
-  useEffect(() => {
+  if (handledRequest !== newSearchRequest) {
+    setHandledRequest(newSearchRequest);
     setQuery("");
     setFinishedSearch(null);
-    return cancelSearch;
-  }, [newSearchRequest]);
+  }
+  useLayoutEffect(() => cancelSearch, [newSearchRequest]);
 
   return { query, finishedSearch, changeQuery, openTopMatch };
 }

@@ -43,12 +43,12 @@ function isCurrent(inputHash: string): boolean {
 }
 
 // Progress goes to standard error, because `npm run lookup -- --json` runs this first.
-runCommand(async () => {
+runCommand(() => {
   const inputHash = hashInputs();
   if (process.argv.includes("--if-stale") && isCurrent(inputHash)) {
     return;
   }
-  const { englishEntryCount, persianEntryCount, byteCount } = await buildDictionary({
+  const { englishEntryCount, persianEntryCount, byteCount } = buildDictionary({
     dataDirectory: DATA_DIRECTORY,
     audioDirectory: AUDIO_DIRECTORY,
     outputDirectory: DATABASE_DIRECTORY,

@@ -64,6 +64,6 @@ export function Examples({ entry }: { entry: Entry }): ReactNode {
 const styles = StyleSheet.create({
   example: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 13 },
   button: { marginTop: 14 },
-  buttonLabel: { flexShrink: 1 },
+  buttonLabel: { flexShrink: 1, textAlign: "center" },
   finished: { marginTop: 14, paddingVertical: 11, textAlign: "center" },
 });

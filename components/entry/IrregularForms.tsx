@@ -16,6 +16,7 @@ export function IrregularForms({ verb }: { verb: IrregularVerb }): ReactNode {
       <Card>
         <View style={styles.content}>
           <VerbColumns
+            cells={cells}
             renderCell={(columnIndex) => (
               <View
                 accessible
@@ -25,7 +26,7 @@ export function IrregularForms({ verb }: { verb: IrregularVerb }): ReactNode {
                 <AppText variant="label" color="textMuted">
                   {STRINGS.verbs.columns[columnIndex]}
                 </AppText>
-                <AppText variant="sense" fontStyle="bold">
+                <AppText variant="row" fontStyle="bold">
                   {cells[columnIndex].join(",\n")}
                 </AppText>
               </View>

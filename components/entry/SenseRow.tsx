@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: TARGET_OVERLAP,
     alignItems: "stretch",
   },
-  notes: { maxWidth: "100%", paddingLeft: 2 },
+  notes: { maxWidth: "100%", paddingLeft: 4 },
   oppositeNotes: { marginRight: "auto", paddingLeft: 0, paddingRight: 10 },
 });

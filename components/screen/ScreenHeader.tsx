@@ -38,7 +38,12 @@ export function BackHeader({ children }: { children?: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", minHeight: ROW_HEIGHT },
-  titleHeader: { columnGap: 10, paddingHorizontal: GUTTER + LABEL_INSET, flexWrap: "wrap" },
+  titleHeader: {
+    columnGap: 10,
+    paddingHorizontal: GUTTER + LABEL_INSET,
+    flexWrap: "wrap",
+    alignContent: "center",
+  },
   backHeader: { columnGap: 4, paddingLeft: 6, paddingRight: 10 },
   title: { flexShrink: 1 },
   backButton: { marginRight: "auto" },

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 import { GUTTER, ROW_HEIGHT } from "../../constants/spacing";
-import { createStyleHook, useColors } from "../../hooks/useColors";
+import { createStyleHook } from "../../hooks/useColors";
 import { Touchable } from "../button/Touchable";
+import { PressableRow } from "../card/PressableRow";
 import { AppText } from "../text/AppText";
+import { SwitchTrack } from "./SwitchTrack";
 
 type SwitchProps = {
   label: string;
@@ -13,6 +15,7 @@ type SwitchProps = {
   onChange(value: boolean): void;
 };
 
+/** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({
   label,
   hint,
@@ -21,9 +24,16 @@ export function SwitchRow({
   onChange,
 }: SwitchProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const isOn = value && !isDisabled;
   return (
-    <View style={styles.row}>
+    <PressableRow
+      role="switch"
+      aria-label={label}
+      accessibilityHint={hint}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
       <View style={styles.switchText}>
         <AppText color={isDisabled ? "textMuted" : "text"}>{label}</AppText>
         {hint && (
@@ -32,17 +42,8 @@ export function SwitchRow({
           </AppText>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        accessibilityHint={hint}
-        value={value && !isDisabled}
-        disabled={isDisabled}
-        hitSlop={8}
-        onValueChange={onChange}
-        thumbColor={colors.switchThumb}
-        trackColor={{ false: colors.switchTrack, true: colors.accent }}
-      />
-    </View>
+      <SwitchTrack isOn={isOn} isDisabled={isDisabled} />
+    </PressableRow>
   );
 }
 
@@ -95,6 +96,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "space-between",
     columnGap: 12,
     rowGap: 6,

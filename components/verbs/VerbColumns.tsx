@@ -1,23 +1,32 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { GUTTER } from "../../constants/spacing";
 import type { IrregularVerb } from "../../core/dictionary/types";
+import { useLineCapacity } from "../../hooks/useTextMetrics";
 
-export const COLUMN_WIDTH = "32%";
+const COLUMN_INDEXES = [0, 1, 2];
+/** When a form of this length does not fit a column, every row is stacked, so they all match. */
+const TYPICAL_FORM_LENGTH = 8;
 
 export function listVerbCells({ base, past, pastParticiple }: IrregularVerb): string[][] {
   return [[base], past, pastParticiple];
 }
 
-/** Three equal columns. A form that is too wide pushes the next cell on and is never broken. */
-export function VerbColumns({
-  renderCell,
-}: {
-  renderCell(columnIndex: number): ReactNode;
-}): ReactNode {
+type Props = { cells: string[][]; renderCell(columnIndex: number): ReactNode };
+
+/** Three columns, or the base above the two past forms when a form would have to be broken. */
+export function VerbColumns({ cells, renderCell }: Props): ReactNode {
+  const formLength = Math.max(TYPICAL_FORM_LENGTH, ...cells.flat().map((form) => form.length));
+  const isStacked = formLength * COLUMN_INDEXES.length > useLineCapacity("body", GUTTER);
   return (
     <View style={styles.columns}>
-      {[0, 1, 2].map((columnIndex) => (
-        <View key={columnIndex} style={[styles.cell, columnIndex < 2 && styles.leadingCell]}>
+      {COLUMN_INDEXES.map((columnIndex) => (
+        <View
+          key={columnIndex}
+          style={
+            isStacked ? styles[columnIndex === 0 ? "stackedBase" : "stackedPast"] : styles.column
+          }
+        >
           {renderCell(columnIndex)}
         </View>
       ))}
@@ -27,6 +36,7 @@ export function VerbColumns({
 
 const styles = StyleSheet.create({
   columns: { width: "100%", flexDirection: "row", flexWrap: "wrap", rowGap: 2 },
-  cell: { minWidth: COLUMN_WIDTH, maxWidth: "100%" },
-  leadingCell: { paddingRight: 8 },
+  column: { flex: 1 },
+  stackedBase: { width: "100%" },
+  stackedPast: { minWidth: "49%", maxWidth: "100%", paddingRight: 6 },
 });

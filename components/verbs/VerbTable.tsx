@@ -8,7 +8,7 @@ import { CardSegment } from "../card/Card";
 import { PressableRow } from "../card/PressableRow";
 import { ScreenList } from "../screen/ScreenScroll";
 import { AppText } from "../text/AppText";
-import { COLUMN_WIDTH, listVerbCells, VerbColumns } from "./VerbColumns";
+import { listVerbCells, VerbColumns } from "./VerbColumns";
 
 function VerbRow({ verb }: { verb: IrregularVerb }): ReactNode {
   const cells = listVerbCells(verb);
@@ -18,6 +18,7 @@ function VerbRow({ verb }: { verb: IrregularVerb }): ReactNode {
       onPress={() => openEntry({ lang: "en", headword: verb.base })}
     >
       <VerbColumns
+        cells={cells}
         renderCell={(columnIndex) => (
           <AppText fontStyle={columnIndex === 0 ? "bold" : "regular"}>
             {cells[columnIndex].join(",\n")}
@@ -32,16 +33,14 @@ export function VerbTable({ verbs, query }: { verbs: IrregularVerb[]; query: str
   return (
     <>
       <View style={styles.heading}>
-        {STRINGS.verbs.columns.map((label, columnIndex) => (
-          <AppText
-            key={label}
-            variant="label"
-            color="textMuted"
-            style={columnIndex < 2 ? styles.leadingLabel : styles.lastLabel}
-          >
-            {label}
-          </AppText>
-        ))}
+        <VerbColumns
+          cells={[]}
+          renderCell={(columnIndex) => (
+            <AppText variant="label" color="textMuted">
+              {STRINGS.verbs.columns[columnIndex]}
+            </AppText>
+          )}
+        />
       </View>
       <ScreenList
         items={verbs}
@@ -57,13 +56,4 @@ export function VerbTable({ verbs, query }: { verbs: IrregularVerb[]; query: str
   );
 }
 
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    marginHorizontal: 2 * GUTTER,
-    paddingBottom: 6,
-  },
-  leadingLabel: { width: COLUMN_WIDTH },
-  lastLabel: { flex: 1 },
-});
+const styles = StyleSheet.create({ heading: { marginHorizontal: 2 * GUTTER, paddingBottom: 6 } });

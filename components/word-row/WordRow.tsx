@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { shortenGloss } from "../../core/dictionary/gloss";
 import type { WordSummary } from "../../core/dictionary/types";
 import { getGlossLanguage } from "../../core/dictionary/word";
 import { openEntry } from "../../hooks/open-entry";
+import { useTextMetrics } from "../../hooks/useTextMetrics";
 import type { TouchableProps } from "../button/Touchable";
 import { PressableRow } from "../card/PressableRow";
 import { AppText } from "../text/AppText";
 import { EmphasizedText } from "../text/EmphasizedText";
+
+/** With less room than this beside the headword, the meaning takes a line of its own. */
+const MINIMUM_GLOSS_WIDTH_EM = 6.5;
 
 export type WordRowProps = Omit<TouchableProps, "children" | "style"> & {
   word: WordSummary;
@@ -19,6 +23,8 @@ export type WordRowProps = Omit<TouchableProps, "children" | "style"> & {
 
 export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRowProps): ReactNode {
   const { lang, headword, pos } = word;
+  const { fontSize } = useTextMetrics("body");
+  const { fontScale } = useWindowDimensions();
   const isPersian = lang === "fa";
   const gloss = shortenGloss(word.gloss);
   const emphasisLength = headword.toLowerCase().startsWith(typedPrefix.toLowerCase())
@@ -30,7 +36,7 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
       aria-label={[headword, detail ?? pos, gloss].join(", ")}
       accessibilityLanguage={isPersian ? "fa-IR" : undefined}
       onPress={() => openEntry(word)}
-      style={isPersian && styles.reversed}
+      style={[styles.row, isPersian && styles.reversed]}
       {...rowProps}
     >
       <View
@@ -62,7 +68,7 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
         lang={getGlossLanguage(lang)}
         color="textMuted"
         numberOfLines={1}
-        style={styles.gloss}
+        style={[styles.gloss, { flexBasis: MINIMUM_GLOSS_WIDTH_EM * fontSize * fontScale }]}
       >
         {gloss}
       </AppText>
@@ -71,9 +77,10 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
 }
 
 const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", alignContent: "center" },
   reversed: { flexDirection: "row-reverse" },
   word: {
-    maxWidth: "68%",
+    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
@@ -82,5 +89,5 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: "column", flexWrap: "nowrap", alignItems: "stretch" },
   shrinking: { flexShrink: 1, maxWidth: "100%" },
   rightAligned: { textAlign: "right" },
-  gloss: { flex: 1 },
+  gloss: { flexGrow: 1, flexShrink: 1 },
 });

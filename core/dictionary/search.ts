@@ -6,6 +6,7 @@ import { suggestWords } from "./suggestions";
 import type { SearchOutcome, SearchResult } from "./types";
 import { removeDuplicateWords } from "./word";
 
+export const DEBOUNCE_MS = 80;
 export const MAXIMUM_RESULT_COUNT = 50;
 export const MAXIMUM_QUERY_LENGTH = 100;
 const MAXIMUM_INFLECTED_COUNT = 5;

@@ -17,7 +17,7 @@ const MAXIMUM_CANDIDATE_COUNT = 80;
 const COST_PER_RANK_DECADE = 0.22;
 const INFLECTION_COST = 0.05;
 const WRONG_LAYOUT_COST = 0.2;
-const LATIN_SPELLING_COST = 0.55;
+const LATIN_SPELLING_COST = 0.8;
 /** Words above this rank are all so common that their order says nothing about a slip. */
 const COMMON_RANK = 300;
 
@@ -68,6 +68,22 @@ function measureErrorCost({ source, entryKey, formKey }: CandidateRow, key: stri
   return measureTypingError(key, intendedKey) + (formKey === null ? 0 : INFLECTION_COST);
 }
 
+function rankCandidates(rows: CandidateRow[], key: string): WordSummary[] {
+  // "beginning" is as likely as the form of "begin" that it also is, so it comes just before it.
+  const getRank = (row: CandidateRow): number =>
+    Math.min(row.rank, rows.find(({ formKey }) => formKey === row.entryKey)?.rank ?? Infinity);
+  const rankedWords = rows
+    .map((row) => ({ row, errorCost: measureErrorCost(row, key) }))
+    .filter(({ errorCost }) => errorCost < Infinity)
+    .map(({ row, errorCost }) => ({
+      row,
+      cost: errorCost + COST_PER_RANK_DECADE * Math.log10(getRank(row) + COMMON_RANK),
+    }))
+    .sort((left, right) => left.cost - right.cost)
+    .map(({ row: { lang, headword, pos, gloss } }) => ({ lang, headword, pos, gloss }));
+  return removeDuplicateWords(rankedWords);
+}
+
 /**
  * Lists the words that a query without matches probably meant: close spellings, the same keystrokes
  * on the other keyboard layout, and Persian written in Latin letters.
@@ -90,13 +106,5 @@ export async function suggestWords(database: SqlDatabase, query: string): Promis
     createLatinKey(query),
   ]);
 
-  const rankedRows = rows
-    .map((row) => ({
-      row,
-      cost: measureErrorCost(row, key) + COST_PER_RANK_DECADE * Math.log10(row.rank + COMMON_RANK),
-    }))
-    .filter(({ cost }) => cost < Infinity)
-    .sort((left, right) => left.cost - right.cost)
-    .map(({ row: { lang, headword, pos, gloss } }) => ({ lang, headword, pos, gloss }));
-  return removeDuplicateWords(rankedRows).slice(0, MAXIMUM_SUGGESTION_COUNT);
+  return rankCandidates(rows, key).slice(0, MAXIMUM_SUGGESTION_COUNT);
 }

@@ -80,3 +80,9 @@ body > div:not(#root):has([aria-modal]) {
 .panel p {
   margin: 0;
 }
+
+/* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows of height 0. */
+.frame [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

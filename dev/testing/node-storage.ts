@@ -28,21 +28,6 @@ export function openBuiltDictionary(): SqlDatabase {
   return openNodeDatabase(DATABASE_PATH, { readonly: true });
 }
 
-/** Copies real files into `directory`, as the phone does. */
-export function createFileDictionaryStorage(
-  directory: string,
-  bundledPath: string
-): DictionaryStorage {
-  const copyPath = path.join(directory, getCopyName(manifest));
-  return {
-    manifest,
-    listFiles: async () => fs.readdirSync(directory),
-    copyBundledFile: async () => fs.copyFileSync(bundledPath, copyPath),
-    deleteFile: async (fileName) => fs.rmSync(path.join(directory, fileName)),
-    open: async () => openNodeDatabase(copyPath),
-  };
-}
-
 /** Reads the built dictionary in place. A full integrity check would add seconds to each test. */
 export function createInstalledDictionaryStorage(
   integrityResult = "ok",

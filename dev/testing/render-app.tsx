@@ -102,10 +102,7 @@ export function selectTab(name: string): Promise<void> {
 }
 
 export function toggleSwitch(name: string): Promise<void> {
-  const control = screen.getByRole("switch", { name });
-  return operate(() =>
-    fireEvent(control, "valueChange", !(control.props.value ?? control.props.on))
-  );
+  return press(name, "switch");
 }
 
 export function pressReturn(text: string): Promise<void> {

@@ -5,7 +5,7 @@ import { tourApp } from "../support/tour";
 for (const colorScheme of ["light", "dark"] as const) {
   test(`no ${colorScheme} screen has a serious axe violation`, async ({ app }) => {
     test.slow();
-    await app.page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+    await app.page.emulateMedia({ colorScheme });
     await app.start();
     const violations = [];
 

@@ -8,7 +8,6 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
 };
-const ANIMATION_MS = 400;
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -25,7 +24,6 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
         await app.selectTab("Search");
 
         await tourApp(app, async (stateName) => {
-          await app.page.waitForTimeout(ANIMATION_MS);
           await app.page.screenshot({
             path: path.join(PROJECT_DIRECTORY, "screenshots", variant, `${stateName}.png`),
           });

@@ -78,11 +78,17 @@ export class App {
     }
   }
 
-  async swipeLeft(row: Locator, distance: number): Promise<void> {
+  /** `beforeRelease` runs while the row is held at `distance`. */
+  async swipeLeft(
+    row: Locator,
+    distance: number,
+    beforeRelease?: () => Promise<void>
+  ): Promise<void> {
     const { x, y, width, height } = (await row.boundingBox())!;
     await this.page.mouse.move(x + width - 20, y + height / 2);
     await this.page.mouse.down();
     await this.page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 12 });
+    await beforeRelease?.();
     await this.page.mouse.up();
   }
 }

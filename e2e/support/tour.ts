@@ -12,6 +12,8 @@ declare const device: FakeDevice;
 /** Called once for each state, while that state is on screen. */
 type Visit = (stateName: string) => Promise<void>;
 
+const ANIMATION_MS = 400;
+
 const EXTREME_ENTRY_ORDERS = {
   "longest-headword": "length(headword) DESC",
   "longest-word": "headword GLOB '*[ -]*', length(headword) DESC",
@@ -92,8 +94,7 @@ async function tourEntries(app: App, visit: Visit): Promise<void> {
 
 async function tourLists(app: App, visit: Visit): Promise<void> {
   await app.selectTab("History");
-  await app.swipeLeft(app.getRow("record"), 100);
-  await visit("history");
+  await app.swipeLeft(app.getRow("record"), 100, () => visit("history"));
   await app.getButton("Clear all").click();
   await visit("dialog");
   await app.page.getByRole("button", { name: "Cancel" }).click();
@@ -137,6 +138,9 @@ async function tourStartupFaults(app: App, visit: Visit): Promise<void> {
 /** Goes through every screen and state of a freshly started app. */
 export async function tourApp(app: App, visit: Visit): Promise<void> {
   for (const tour of [tourSearch, tourEntries, tourLists, tourStartupFaults]) {
-    await tour(app, visit);
+    await tour(app, async (stateName) => {
+      await app.page.waitForTimeout(ANIMATION_MS);
+      await visit(stateName);
+    });
   }
 }

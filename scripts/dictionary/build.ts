@@ -31,18 +31,18 @@ function createClipIndex(clips: ClipRow[], relativeAudioDirectory: string): stri
 }
 
 /** Writes the database, its manifest and the clip index. A lexicon with errors writes nothing. */
-export async function buildDictionary({
+export function buildDictionary({
   dataDirectory,
   audioDirectory,
   outputDirectory,
   reportProgress,
-}: BuildOptions): Promise<DictionaryManifest> {
+}: BuildOptions): DictionaryManifest {
   reportProgress("[1/3] Reading and checking the lexicon");
   const lexicon = readLexicon(dataDirectory);
   throwOnErrors(checkConsistency(lexicon));
 
   reportProgress("[2/3] Ranking, inflecting and inverting entries");
-  const entries = await compileEntries(lexicon);
+  const entries = compileEntries(lexicon);
 
   reportProgress(`[3/3] Writing ${entries.length} entries`);
   const clips = listBuiltClips(lexicon, audioDirectory);

@@ -19,7 +19,7 @@ function sortByFrequency(entries: DraftEntry[]): DraftEntry[] {
 }
 
 /** Returns the English entries and then the Persian entries, each most frequent first. */
-export async function compileEntries(sourceLexicon: Lexicon): Promise<DraftEntry[]> {
+export function compileEntries(sourceLexicon: Lexicon): DraftEntry[] {
   const persianHeadwords = mapPersianSpellings(sourceLexicon);
   const lexicon: Lexicon = {
     ...sourceLexicon,
@@ -33,7 +33,7 @@ export async function compileEntries(sourceLexicon: Lexicon): Promise<DraftEntry
   const englishEntries = addEnglishFrequencies(
     createEnglishEntries(lexicon, inflect),
     lexicon.coreHeadwords,
-    await loadEnglishCorpus()
+    loadEnglishCorpus()
   );
   const spellingEntries = createSpellingEntries(englishEntries, lexicon, inflect);
   return [

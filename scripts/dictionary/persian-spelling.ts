@@ -71,19 +71,23 @@ export function respellGloss(gloss: string, headwords: Map<string, string>): str
     .join(" ");
 }
 
-/** Hamza is often written on another letter, or left out: مسئول and مسوول, مسئله and مساله. */
-const HAMZA_VARIANTS: [pattern: RegExp, replacement: string][] = [
+const VARIANT_RULES: [pattern: RegExp, replacement: string][] = [
+  // Hamza is often written on another letter, or left out: مسوول, مساله.
   [/ئ(?=و)/g, "و"],
   [/ئ(?=و)/g, ""],
   [/ئ(?![اوی]|$)/g, "ا"],
   [/أ(?![اوی]|$)/g, "ئ"],
+  // The preposition "به" is often joined to the next word: بخصوص, روبرو.
+  [/به[ \u200C]/g, "ب"],
+  // A silent heh is often dropped before "مند": علاقمند.
+  [/ه\u200C(?=مند)/g, ""],
 ];
 
 export function createVariantLister(lexicon: Lexicon): (headword: string) => string[] {
   const spellingRows = groupBy(lexicon.persianSpellings, ({ standard }) => standard);
   return (headword) =>
     [
-      ...HAMZA_VARIANTS.map(([pattern, replacement]) => headword.replace(pattern, replacement)),
+      ...VARIANT_RULES.map(([pattern, replacement]) => headword.replace(pattern, replacement)),
       ...(headword.match(WORD_PATTERN) ?? []).flatMap((word) =>
         (spellingRows.get(word) ?? []).map(({ variant }) => headword.replace(word, variant))
       ),

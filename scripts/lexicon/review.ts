@@ -25,7 +25,7 @@ export function listUnknownTokens(lexicon: Lexicon): string[] {
   const triePath = require.resolve("@cspell/dict-fa-ir").replace(/[^/\\]+$/, "fa-IR.trie.gz");
   const trie = decodeTrie(zlib.gunzipSync(fs.readFileSync(triePath)));
   const tokens = listPersianTerms(lexicon).flatMap(({ spelling, location }) =>
-    spelling.split(/[ \u200C\u0654]+/).map((token) => ({ token, spelling, location }))
+    spelling.split(/[ \u200C]|\u0654/).map((token) => ({ token, spelling, location }))
   );
   return uniqueBy(tokens, ({ token }) => token)
     .filter(({ token }) => token !== "" && !trie.has(token) && !trie.has(token.replace(/ی$/, "")))

@@ -36,13 +36,17 @@ const LETTER_CONSONANTS: Record<string, string[]> = {
 /** Vowels and the glides y, w and ' are left out: Persian spelling does not determine them. */
 const CONSONANT_PATTERN = /kh|gh|sh|ch|zh|[bcdfghjklmnpqrstvxz]/g;
 const TRANSLITERATION_PATTERN = /^[a-zâ][a-zâ' -]*$/;
-const WORD_END_PATTERN = /^(?:$|[ \u200C\u0654])/;
+const WORD_END_PATTERN = /^(?:$|[ \u200C]|\u0654)/;
 /** The lam of the Arabic article is silent before some letters: "حق‌الزحمه" is "haghghozzahme". */
 const ARABIC_ARTICLE = "ال";
 
 function listConsonantOptions(spelling: string, index: number): string[] {
   const letter = spelling[index];
   const remainder = spelling.slice(index + 1);
+  if (/^[هة]\u200C?ال/.test(letter + remainder)) {
+    // In an Arabic compound such as "دایره‌المعارف", the feminine ending is read as t.
+    return ["t", "h", ""];
+  }
   if (letter === "ه" && WORD_END_PATTERN.test(remainder)) {
     return ["h", ""];
   }

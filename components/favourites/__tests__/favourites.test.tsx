@@ -35,9 +35,7 @@ test("acceptance check 5: a starred word is listed, and undo restores it after r
   await selectTab("Favourites");
   expect(listRowHeadwords()).toEqual(["light"]);
 
-  await operate(() =>
-    fireEvent.press(screen.getByTestId("remove-light", { includeHiddenElements: true }))
-  );
+  await operate(() => fireEvent(getRow("light"), "swipeableOpen"));
   expect(screen.getByText("Tap the star on any word to keep it here.")).toBeOnTheScreen();
 
   await press("Undo");

@@ -91,11 +91,9 @@ test("going back to an entry is not another view", async () => {
   ]);
 });
 
-test("the revealed button deletes its row", async () => {
+test("a swipe deletes its row", async () => {
   await openHistory(listViews(2));
-  await operate(() =>
-    fireEvent.press(screen.getByTestId("remove-word0", { includeHiddenElements: true }))
-  );
+  await operate(() => fireEvent(getRow("word0"), "swipeableOpen"));
   expect(listRowHeadwords()).toEqual(["word1"]);
 });
 

@@ -190,7 +190,6 @@ describe("sensor and setting", () => {
     await renderApp({ conditions: { hasAccelerometer: false } });
     await selectTab("Settings");
     expect(screen.getByText("This device has no motion sensor.")).toBeOnTheScreen();
-    const { disabled, enabled } = screen.getByRole("switch", { name: "Shake to search" }).props;
-    expect(disabled ?? !enabled).toBe(true);
+    expect(screen.getByRole("switch", { name: "Shake to search" })).toBeDisabled();
   });
 });

@@ -13,7 +13,7 @@ import {
   typeText,
   viewWords,
 } from "../../../dev/testing/render-app";
-import { DEBOUNCE_MS } from "../../../hooks/useSearch";
+import { DEBOUNCE_MS } from "../../../core/dictionary/search";
 
 /** Calls `intercept` before each statement whose first parameter is `key`. */
 function interceptQueries(key, intercept) {

@@ -1,10 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
-import {
-  createFileDictionaryStorage,
-  createTemporaryDirectory,
-} from "../../../dev/testing/node-storage";
+import { createTemporaryDirectory } from "../../../dev/testing/node-storage";
+import { createFileDictionaryStorage } from "../../../scripts/node-dictionary-storage";
 import { createDictionaryInstallation } from "../installation";
 import { getCopyName } from "../manifest";
 

@@ -43,7 +43,7 @@ function prepareBuild(files = LEXICON, joinLines = (lines) => lines.join("\n")) 
 
 async function queryBuild(sql) {
   const options = prepareBuild();
-  await buildDictionary(options);
+  buildDictionary(options);
   const rows = await openNodeDatabase(path.join(options.outputDirectory, "dictionary.db")).getAll(
     sql
   );
@@ -54,11 +54,9 @@ function addLine(name, line) {
   return { ...LEXICON, [name]: [...LEXICON[name], line] };
 }
 
-test("files with CRLF, a BOM and blank lines build the same bytes", async () => {
+test("files with CRLF, a BOM and blank lines build the same bytes", () => {
   const windowsOptions = prepareBuild(LEXICON, (lines) => `\uFEFF${lines.join("\r\n\r\n")}\r\n`);
-  expect((await buildDictionary(windowsOptions)).version).toBe(
-    (await buildDictionary(prepareBuild())).version
-  );
+  expect(buildDictionary(windowsOptions).version).toBe(buildDictionary(prepareBuild()).version);
 });
 
 test.each([
@@ -81,9 +79,9 @@ test.each([
   ],
 ])(
   "bad lexicon %# stops the build with its file, line and cause, and writes nothing",
-  async (files, expectedMessage) => {
+  (files, expectedMessage) => {
     const options = prepareBuild(files);
-    await expect(buildDictionary(options)).rejects.toThrow(expectedMessage);
+    expect(() => buildDictionary(options)).toThrow(expectedMessage);
     expect(fs.existsSync(options.outputDirectory)).toBe(false);
   }
 );
@@ -104,8 +102,8 @@ test("Persian-first senses come before inverted ones", async () => {
   ).toEqual(["paint", "color"]);
 });
 
-test("a second spelling is not counted as an entry", async () => {
-  expect((await buildDictionary(prepareBuild())).englishEntryCount).toBe(3);
+test("a second spelling is not counted as an entry", () => {
+  expect(buildDictionary(prepareBuild()).englishEntryCount).toBe(3);
 });
 
 test("audio_clip lists only the files that are present", async () => {
