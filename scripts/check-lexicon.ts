@@ -4,11 +4,11 @@ import { listConflictingReadings, listUnknownTokens } from "./lexicon/review";
 import { DATA_DIRECTORY } from "./paths";
 import { runCommand } from "./run-command";
 
-runCommand(() => {
+runCommand(async () => {
   const lexicon = readLexicon(DATA_DIRECTORY);
   throwOnErrors(checkConsistency(lexicon));
 
-  const unknownTokens = listUnknownTokens(lexicon);
+  const unknownTokens = await listUnknownTokens(lexicon);
   const conflictingReadings = listConflictingReadings(lexicon);
   if (process.argv.includes("--review")) {
     console.log([...unknownTokens, ...conflictingReadings].join("\n"));

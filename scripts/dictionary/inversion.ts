@@ -11,6 +11,8 @@ const MAXIMUM_ADDED_SENSE_COUNT = 3;
 const UNFILTERED_SENSE_COUNT = 3;
 const MINIMUM_RELATIVE_WEIGHT = 0.001;
 
+const INFLECTION_NOTE_PATTERN = /^past (?:of|and) /;
+
 const BASE_FREQUENCY = 0.01;
 const LATER_EQUIVALENT_WEIGHT = 0.15;
 const USAGE_LABEL_WEIGHT = 0.1;
@@ -33,7 +35,8 @@ export function invertEnglishSenses(
         : 1;
       const senseWeight =
         ((frequencies.get(headword)! + BASE_FREQUENCY) * labelWeight) / (senseIndex + 1) ** 2.5;
-      return equivalents
+      // "saw" is not a translation of "دیدن".
+      return (INFLECTION_NOTE_PATTERN.test(note) ? [] : equivalents)
         .map(({ spelling, transliteration }, equivalentIndex) => ({
           headword: persianHeadwords.get(spelling)!,
           transliteration,
@@ -58,7 +61,7 @@ export function selectInvertedSenses(
   );
   const rankedSenses = uniqueBy(
     invertedSenses.toSorted((left, right) => right.weight - left.weight),
-    ({ pos, gloss }) => `${pos}\t${gloss}`
+    ({ pos, gloss }) => `${pos}\t${gloss.toLowerCase()}`
   );
   const hasNeutralSense = [...writtenSenses, ...rankedSenses].some(
     ({ labels }) => !labels.includes("offensive")

@@ -1,6 +1,5 @@
 import fs from "node:fs";
 import zlib from "node:zlib";
-import { decodeTrie } from "cspell-trie-lib";
 import { groupBy, uniqueBy } from "../collections";
 import type { PersianTerm } from "./columns";
 import type { Lexicon } from "./read-lexicon";
@@ -21,7 +20,9 @@ function listPersianTerms(lexicon: Lexicon): Located<PersianTerm>[] {
 }
 
 /** Lists the first use of each Persian token that the spell checker does not know. */
-export function listUnknownTokens(lexicon: Lexicon): string[] {
+export async function listUnknownTokens(lexicon: Lexicon): Promise<string[]> {
+  // The package can be loaded only as an ES module.
+  const { decodeTrie } = await import("cspell-trie-lib");
   const triePath = require.resolve("@cspell/dict-fa-ir").replace(/[^/\\]+$/, "fa-IR.trie.gz");
   const trie = decodeTrie(zlib.gunzipSync(fs.readFileSync(triePath)));
   const tokens = listPersianTerms(lexicon).flatMap(({ spelling, location }) =>

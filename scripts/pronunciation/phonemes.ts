@@ -36,7 +36,9 @@ export function formatPhonemes(phonemes: Phoneme[]): string {
     const secondaryIndex = vowelIndexes.find(
       (index) => index < primaryIndex && phonemes[index].stress !== "none"
     );
-    if (secondaryIndex !== undefined) {
+    // The CMU dictionary stresses the weak first syllable of words such as "include".
+    const isWeakPrefix = secondaryIndex === vowelIndexes[vowelIndexes.indexOf(primaryIndex) - 1] && phonemes[secondaryIndex]?.symbol === "ɪ";
+    if (secondaryIndex !== undefined && !isWeakPrefix) {
       marks.set(findSyllableStart(phonemes, secondaryIndex), STRESS_MARKS.secondary);
     }
     marks.set(findSyllableStart(phonemes, primaryIndex), STRESS_MARKS.primary);

@@ -5,6 +5,7 @@ import { formatPhonemes } from "../phonemes";
 test.each([
   ["W AO1 T ER0", "ˈwɔːtər"],
   ["B AE1 TH", "bæθ"],
+  ["IH2 N K L UW1 D", "ɪnˈkluːd"],
   ["T AH0 M EY1 T OW2", "təˈmeɪtoʊ"],
   ["AH2 N D ER0 S T AE1 N D", "ˌʌndərˈstænd"],
 ])("ARPAbet %s is %s", (entry, expectedIpa) => {
