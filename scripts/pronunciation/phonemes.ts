@@ -7,7 +7,7 @@ const STRESS_MARKS: Record<Stress, string> = { primary: "ˈ", secondary: "ˌ", n
 
 /** The consonant sequences that can start an English syllable. */
 const ONSET_PATTERN =
-  /^(?:[^ŋ]|tʃ|dʒ|[pbkɡfs]l|[pbtdkɡfθʃ]r|[tdkɡθs]w|[pbtdkɡfvmnhθ]j|s[ptkmnf]|s[ptk][rj]|spl|skw)$/;
+  /^(?:[^ŋ]|tʃ|dʒ|[pbkɡfs]l|[pbtdkɡfθʃ]r|[tdkɡθs]w|[pbtdkɡfvmnhθsz]j|s[ptkmnf]|s[ptk][rj]|spl|skw)$/;
 
 function findSyllableStart(phonemes: Phoneme[], vowelIndex: number): number {
   const clusterStart =
