@@ -36,17 +36,15 @@ function lockDatabases(): Promise<void> {
 
 function DevRoot(): ReactNode {
   const lock = useLoadedValue("lock", lockDatabases);
-  if (lock.status === "failed") {
-    return (
-      <p className="notice">
-        Daricheh is open in another tab. Close that tab, then reload this one.
-      </p>
-    );
-  }
   return (
     <Preview device={device}>
       {lock.status === "loaded" && (
         <Root services={device.services} TabNavigator={PlainTabNavigator} />
+      )}
+      {lock.status === "failed" && (
+        <p className="notice">
+          Daricheh is open in another tab. Close that tab, then reload this one.
+        </p>
       )}
     </Preview>
   );

@@ -1,8 +1,9 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "../constants/colors";
+import { useAppearance } from "../contexts/AppearanceContext";
 
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return useAppearance().isDark ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds the light and dark style sheets once, and returns a hook that picks the current one. */
@@ -12,6 +13,6 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(createStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(createStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === "dark" ? darkStyles : lightStyles;
+    return useAppearance().isDark ? darkStyles : lightStyles;
   };
 }

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
-import { useColorScheme } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { useAppearance } from "../../contexts/AppearanceContext";
 import { useColors } from "../../hooks/useColors";
 import { useExternalLinks } from "../../hooks/useExternalLinks";
 import { useShakeToSearch } from "../../hooks/useShake";
@@ -9,7 +9,7 @@ import { ConfirmDialog } from "../dialog/ConfirmDialog";
 
 export function RootStack(): ReactNode {
   const { background, surface, text, accent } = useColors();
-  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const baseTheme = useAppearance().isDark ? DarkTheme : DefaultTheme;
   const isMotionReduced = useReducedMotion();
   useShakeToSearch();
   useExternalLinks();

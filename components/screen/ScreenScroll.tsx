@@ -41,7 +41,7 @@ export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
 
 type ListProps<Item> = {
   items: Item[];
-  getKey: (item: NoInfer<Item>) => string;
+  getKey: (item: NoInfer<Item>, index: number) => string;
   renderItem(item: Item, index: number): ReactElement;
   /** The list returns to its top when this changes. */
   query?: string;
@@ -66,6 +66,8 @@ export function ScreenList<Item>({ items, getKey, renderItem, query }: ListProps
       renderItem={({ item, index }) => renderItem(item, index)}
       renderScrollComponent={renderScrollView}
       estimatedItemSize={ROW_HEIGHT}
+      drawDistance={2 * ROW_HEIGHT}
+      showImmediately
       recycleItems
       style={styles.scroll}
       contentContainerStyle={useContentPadding()}

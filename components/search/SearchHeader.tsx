@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { STRINGS } from "../../constants/strings";
-import { FONT_SCALES } from "../../constants/typography";
-import { useSetting } from "../../contexts/UserDataContext";
+import { useAppearance } from "../../contexts/AppearanceContext";
 import { TitleHeader } from "../screen/ScreenHeader";
 import { AppText } from "../text/AppText";
 
@@ -12,8 +11,9 @@ const MINIMUM_HEIGHT_FOR_TITLE = 480;
 const MINIMUM_WIDTH_FOR_LANGUAGES = 350;
 
 export function SearchHeader(): ReactNode {
-  const { width, height, fontScale } = useWindowDimensions();
-  const textScale = fontScale * FONT_SCALES[useSetting("fontSize")];
+  const { width, height } = useWindowDimensions();
+  const { appFontScale, systemFontScale } = useAppearance();
+  const textScale = appFontScale * systemFontScale;
   if (height < MINIMUM_HEIGHT_FOR_TITLE) {
     return <View style={styles.spacer} />;
   }

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { CARD_RADIUS, GUTTER } from "../../constants/spacing";
 import { STRINGS } from "../../constants/strings";
 import { describeForm } from "../../core/dictionary/form-description";
 import type { SearchResult } from "../../core/dictionary/types";
-import { getWordId } from "../../core/dictionary/word";
 import { createStyleHook } from "../../hooks/useColors";
 import type { FinishedSearch } from "../../hooks/useSearch";
 import { CardSegment } from "../card/Card";
@@ -27,7 +26,8 @@ function describeMatch(result: SearchResult): string | undefined {
   );
 }
 
-export function SearchResults({
+/** Memoised, because typing renders the screen before there are new results to draw. */
+export const SearchResults = memo(function SearchResults({
   search: { query, outcome },
 }: {
   search: FinishedSearch;
@@ -73,7 +73,8 @@ export function SearchResults({
       <ScreenList
         items={results}
         query={query}
-        getKey={getWordId}
+        // Keyed by position, each row is updated in place and none is moved or measured anew.
+        getKey={(_result, index) => String(index)}
         renderItem={(result, index) => (
           <CardSegment index={index} count={results.length}>
             <WordRow word={result} detail={describeMatch(result)} typedPrefix={query.trim()} />
@@ -82,7 +83,7 @@ export function SearchResults({
       />
     </>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   pinned: {

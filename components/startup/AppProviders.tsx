@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { STRINGS } from "../../constants/strings";
+import { AppearanceProvider } from "../../contexts/AppearanceContext";
 import { CopiedWordProvider } from "../../contexts/CopiedWordContext";
 import { DictionaryContext } from "../../contexts/DictionaryContext";
 import { ModalContext } from "../../contexts/ModalContext";
@@ -31,19 +32,21 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <UserDataContext value={store}>
-      {dictionary.status === "ready" ? (
-        <DictionaryContext value={dictionary.database}>
-          <ModalContext value={modals}>
-            <ToastProvider initialToast={problemToast}>
-              <NewSearchProvider>
-                <CopiedWordProvider>{children}</CopiedWordProvider>
-              </NewSearchProvider>
-            </ToastProvider>
-          </ModalContext>
-        </DictionaryContext>
-      ) : (
-        <StartupScreen status={dictionary.status} onRetry={retry} />
-      )}
+      <AppearanceProvider>
+        {dictionary.status === "ready" ? (
+          <DictionaryContext value={dictionary.database}>
+            <ModalContext value={modals}>
+              <ToastProvider initialToast={problemToast}>
+                <NewSearchProvider>
+                  <CopiedWordProvider>{children}</CopiedWordProvider>
+                </NewSearchProvider>
+              </ToastProvider>
+            </ModalContext>
+          </DictionaryContext>
+        ) : (
+          <StartupScreen status={dictionary.status} onRetry={retry} />
+        )}
+      </AppearanceProvider>
     </UserDataContext>
   );
 }

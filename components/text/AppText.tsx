@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import type { ColorName } from "../../constants/colors";
 import {
   FONT_FAMILIES,
@@ -20,6 +20,32 @@ export type AppTextProps = TextProps & {
   color?: ColorName;
 };
 
+const textStyles = new Map<string, TextStyle>();
+
+/** Returns the same object for the same look, so that an updated row has no style to compare. */
+function getTextStyle(
+  lang: Script,
+  fontStyle: FontStyle,
+  fontSize: number,
+  color: string
+): TextStyle {
+  const key = `${lang} ${fontStyle} ${fontSize} ${color}`;
+  if (!textStyles.has(key)) {
+    const { text } = StyleSheet.create({
+      text: {
+        color,
+        fontSize,
+        fontFamily: FONT_FAMILIES[lang][fontStyle],
+        lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[lang]),
+        writingDirection: lang === "fa" ? "rtl" : "ltr",
+        textAlign: lang === "fa" ? "right" : "left",
+      },
+    });
+    textStyles.set(key, text);
+  }
+  return textStyles.get(key)!;
+}
+
 /** Android ignores `writingDirection` and takes the direction from the first letter. */
 function markPersianText(children: ReactNode): ReactNode {
   const startsInLatin = typeof children === "string" && detectLanguage(children) === "en";
@@ -39,25 +65,14 @@ export function AppText({
   const colors = useColors();
   const { fontSize, maxFontSizeMultiplier } = useTextMetrics(variant);
   const isPersian = lang === "fa";
-  const fontAppearance = {
-    color: colors[color],
-    fontFamily: FONT_FAMILIES[lang][fontStyle],
-    fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[lang]),
-  };
   return (
     <Text
       accessibilityLanguage={isPersian ? "fa-IR" : undefined}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[isPersian ? styles.rightToLeft : styles.leftToRight, fontAppearance, style]}
+      style={[getTextStyle(lang, fontStyle, fontSize, colors[color]), style]}
       {...textProps}
     >
       {isPersian ? markPersianText(children) : children}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  leftToRight: { writingDirection: "ltr", textAlign: "left" },
-  rightToLeft: { writingDirection: "rtl", textAlign: "right" },
-});

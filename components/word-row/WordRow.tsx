@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shortenGloss } from "../../core/dictionary/gloss";
 import type { WordSummary } from "../../core/dictionary/types";
 import { getGlossLanguage } from "../../core/dictionary/word";
@@ -23,8 +23,7 @@ export type WordRowProps = Omit<TouchableProps, "children" | "style"> & {
 
 export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRowProps): ReactNode {
   const { lang, headword, pos } = word;
-  const { fontSize } = useTextMetrics("body");
-  const { fontScale } = useWindowDimensions();
+  const { displayedSize } = useTextMetrics("body");
   const isPersian = lang === "fa";
   const gloss = shortenGloss(word.gloss);
   const emphasisLength = headword.toLowerCase().startsWith(typedPrefix.toLowerCase())
@@ -68,7 +67,7 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
         lang={getGlossLanguage(lang)}
         color="textMuted"
         numberOfLines={1}
-        style={[styles.gloss, { flexBasis: MINIMUM_GLOSS_WIDTH_EM * fontSize * fontScale }]}
+        style={[styles.gloss, { flexBasis: MINIMUM_GLOSS_WIDTH_EM * displayedSize }]}
       >
         {gloss}
       </AppText>

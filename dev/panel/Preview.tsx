@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
-import { useColors } from "../../hooks/useColors";
+import { useColorScheme, useWindowDimensions } from "react-native";
+import { DARK_COLORS, LIGHT_COLORS } from "../../constants/colors";
 import type { FakeDevice } from "../fakes/fake-device";
 import { DevPanel } from "./DevPanel";
-import "./preview.css";
+import { PREVIEW_STYLES } from "./preview-styles";
 
 const MINIMUM_WIDTH_FOR_PANEL = 900;
 
@@ -15,10 +15,11 @@ export function Preview({
   device: FakeDevice;
   children: ReactNode;
 }): ReactNode {
-  const { background } = useColors();
+  const { background } = useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
   const isFullWindow = useWindowDimensions().width < MINIMUM_WIDTH_FOR_PANEL;
   return (
     <>
+      <style>{PREVIEW_STYLES}</style>
       <main
         data-testid="phone"
         className={isFullWindow ? "frame is-full-window" : "frame"}

@@ -37,7 +37,9 @@ export function formatPhonemes(phonemes: Phoneme[]): string {
       (index) => index < primaryIndex && phonemes[index].stress !== "none"
     );
     // The CMU dictionary stresses the weak first syllable of words such as "include".
-    const isWeakPrefix = secondaryIndex === vowelIndexes[vowelIndexes.indexOf(primaryIndex) - 1] && phonemes[secondaryIndex]?.symbol === "ɪ";
+    const isWeakPrefix =
+      secondaryIndex === vowelIndexes[vowelIndexes.indexOf(primaryIndex) - 1] &&
+      phonemes[secondaryIndex]?.symbol === "ɪ";
     if (secondaryIndex !== undefined && !isWeakPrefix) {
       marks.set(findSyllableStart(phonemes, secondaryIndex), STRESS_MARKS.secondary);
     }

@@ -1,3 +1,5 @@
+// A string, because the server leaves CSS files out of the optimised bundle that benchmarks use.
+export const PREVIEW_STYLES = `
 body {
   --frame-width: min(390px, 100vw);
   --frame-height: min(844px, 100vh);
@@ -57,7 +59,7 @@ body > div:not(#root):has([aria-modal]) {
 }
 
 .notice {
-  margin: auto;
+  margin: auto 16px;
   font:
     17px system-ui,
     sans-serif;
@@ -86,3 +88,9 @@ body > div:not(#root):has([aria-modal]) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* An inactive tab takes no keyboard focus, as in the native tab bar. */
+.frame [aria-hidden="true"]:has(input, [tabindex="0"]) {
+  visibility: hidden;
+}
+`;
