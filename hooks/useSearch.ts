@@ -1,11 +1,13 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { STRINGS } from "../constants/strings";
 import { useDictionary } from "../contexts/DictionaryContext";
 import { useNewSearch } from "../contexts/NewSearchContext";
 import { useServices } from "../contexts/ServicesContext";
-import { DEBOUNCE_MS, searchWithSuggestions } from "../core/dictionary/search";
+import { DEBOUNCE_MS, findWholeWordMatch, searchWithSuggestions } from "../core/dictionary/search";
 import type { SearchOutcome } from "../core/dictionary/types";
 import { openEntry } from "./open-entry";
+
+const ANNOUNCEMENT_DELAY_MS = 700;
 
 /** `outcome` is null when the search failed. */
 export type FinishedSearch = { query: string; outcome: SearchOutcome | null };
@@ -18,9 +20,22 @@ type Search = {
   openTopMatch(query: string): Promise<void>;
 };
 
+/** Waits for a pause in typing, so that a screen reader first echoes the typed letters. */
+function useResultAnnouncement(outcome: SearchOutcome | null | undefined): void {
+  const { announce } = useServices();
+  useEffect(() => {
+    if (!outcome) {
+      return;
+    }
+    const { length } = outcome.results;
+    const message = length > 0 ? STRINGS.search.resultCount(length) : STRINGS.search.noMatch;
+    const timer = setTimeout(() => announce(message), ANNOUNCEMENT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [announce, outcome]);
+}
+
 export function useSearch(): Search {
   const database = useDictionary();
-  const { announce } = useServices();
   const { request: newSearchRequest } = useNewSearch();
   const [handledRequest, setHandledRequest] = useState(newSearchRequest);
   const [query, setQuery] = useState("");
@@ -41,13 +56,6 @@ export function useSearch(): Search {
       return null;
     }
     setFinishedSearch({ query: text, outcome });
-    if (outcome) {
-      announce(
-        outcome.results.length > 0
-          ? STRINGS.search.resultCount(outcome.results.length)
-          : STRINGS.search.noMatch
-      );
-    }
     return outcome;
   }
 
@@ -63,7 +71,8 @@ export function useSearch(): Search {
 
   async function openTopMatch(text: string): Promise<void> {
     cancelSearch();
-    const topMatch = text.trim() === "" ? undefined : (await runSearch(text))?.results[0];
+    const results = text.trim() === "" ? [] : ((await runSearch(text))?.results ?? []);
+    const topMatch = findWholeWordMatch(results) ?? results.at(0);
     if (topMatch) {
       openEntry(topMatch);
     }
@@ -75,6 +84,8 @@ export function useSearch(): Search {
     setFinishedSearch(null);
   }
   useLayoutEffect(() => cancelSearch, [newSearchRequest]);
+
+  useResultAnnouncement(finishedSearch?.outcome);
 
   return { query, finishedSearch, changeQuery, openTopMatch };
 }

@@ -5,6 +5,8 @@ const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/c
 // An include rule leaves everything else out: the dictionary copy would exceed the 25 MB quota.
 const USER_DATA_RULE = '<include domain="file" path="user-data/" />';
 
+const HANDLED_CONFIG_CHANGES = ["fontScale", "density", "locale", "layoutDirection"];
+
 const RULE_FILES = {
   "backup_rules.xml": `<full-backup-content>${USER_DATA_RULE}</full-backup-content>`,
   "data_extraction_rules.xml":
@@ -40,6 +42,13 @@ module.exports = function withAndroidSettings(config) {
       "android:supportsRtl": "false",
       "tools:replace": "android:supportsRtl",
     });
+    // expo-speech shuts its engine down for good when the activity is recreated.
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest).$;
+    const configChanges = [
+      ...activity["android:configChanges"].split("|"),
+      ...HANDLED_CONFIG_CHANGES,
+    ];
+    activity["android:configChanges"] = [...new Set(configChanges)].join("|");
     return modConfig;
   });
 };

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CARD_RADIUS, GUTTER } from "../../constants/spacing";
 import { STRINGS } from "../../constants/strings";
 import { describeForm } from "../../core/dictionary/form-description";
+import { findWholeWordMatch } from "../../core/dictionary/search";
 import type { SearchResult } from "../../core/dictionary/types";
 import { createStyleHook } from "../../hooks/useColors";
 import type { FinishedSearch } from "../../hooks/useSearch";
@@ -11,9 +12,6 @@ import { Message } from "../message/Message";
 import { ScreenList, ScreenScroll } from "../screen/ScreenScroll";
 import { WordCard } from "../word-row/WordCard";
 import { WordRow } from "../word-row/WordRow";
-
-/** About this many rows are visible above the keyboard. */
-const VISIBLE_ROW_COUNT = 4;
 
 /** A Persian lemma is left out of the description, which is set in the English font. */
 function describeMatch(result: SearchResult): string | undefined {
@@ -58,11 +56,7 @@ export const SearchResults = memo(function SearchResults({
   }
 
   // Inflected matches are listed last, yet "books" nearly always means "book".
-  const inflectedIndex = results.findIndex(({ matchType }) => matchType === "inflected");
-  const pinnedResult =
-    results[0].matchType === "prefix" && inflectedIndex >= VISIBLE_ROW_COUNT
-      ? results[inflectedIndex]
-      : null;
+  const pinnedResult = results[0].matchType === "prefix" ? findWholeWordMatch(results) : undefined;
   return (
     <>
       {pinnedResult && (
@@ -91,7 +85,7 @@ const useStyles = createStyleHook((colors) => ({
     marginBottom: 10,
     overflow: "hidden",
     borderRadius: CARD_RADIUS,
-    borderWidth: 1.5,
-    borderColor: colors.accentSurface,
+    borderWidth: 1,
+    borderColor: colors.accent,
   },
 }));

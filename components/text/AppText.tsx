@@ -31,7 +31,7 @@ function getTextStyle(
 ): TextStyle {
   const key = `${lang} ${fontStyle} ${fontSize} ${color}`;
   if (!textStyles.has(key)) {
-    const { text } = StyleSheet.create({
+    const { text } = StyleSheet.create<{ text: TextStyle }>({
       text: {
         color,
         fontSize,

@@ -1,7 +1,7 @@
 import { loadEntry } from "../dictionary/entries";
 import { shortenGloss } from "../dictionary/gloss";
 import { cleanText } from "../dictionary/normalization";
-import { searchEntries } from "../dictionary/search";
+import { findWholeWordMatch, searchEntries } from "../dictionary/search";
 import type { PartOfSpeech, WordReference } from "../dictionary/types";
 import { createEntryUrl } from "../links";
 import type { SqlDatabase } from "../sql-database";
@@ -36,9 +36,7 @@ export async function createSnapshot(
   phrase: string,
   now: number
 ): Promise<WidgetSnapshot | null> {
-  const match = (await searchEntries(database, phrase)).find(
-    ({ matchType }) => matchType !== "prefix"
-  );
+  const match = findWholeWordMatch(await searchEntries(database, phrase));
   const entry = match && (await loadEntry(database, match));
   if (!entry) {
     return null;

@@ -85,6 +85,11 @@ export async function searchEntries(database: SqlDatabase, query: string): Promi
   return [...exactMatches, ...prefixMatches, ...inflectedMatches];
 }
 
+/** Returns the best match for the query as a whole word: "book" for "books", and not "bookstore". */
+export function findWholeWordMatch(results: SearchResult[]): SearchResult | undefined {
+  return results.find(({ matchType }) => matchType !== "prefix");
+}
+
 /** Searches for `query`, and offers suggestions only when nothing matches. */
 export async function searchWithSuggestions(
   database: SqlDatabase,

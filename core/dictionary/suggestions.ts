@@ -4,14 +4,18 @@ import { switchLayout } from "./keyboard-layout";
 import { createLatinKey } from "./latin-key";
 import { cleanText, detectLanguage, normalizeKey } from "./normalization";
 import { JOIN_FIRST_SENSE, SUMMARY_COLUMNS } from "./schema";
-import { listBigramBitIndexes, listNearbyLetterMasks } from "./spelling-signature";
+import {
+  createLetterMask,
+  listBigramBitIndexes,
+  listNearbyLetterMasks,
+} from "./spelling-signature";
 import type { WordSummary } from "./types";
 import { removeDuplicateWords } from "./word";
 
 const MAXIMUM_SUGGESTION_COUNT = 5;
 const MAXIMUM_EDIT_COUNT = 2;
 const MAXIMUM_LOST_BIGRAM_COUNT = 2 * MAXIMUM_EDIT_COUNT;
-const MAXIMUM_CANDIDATE_COUNT = 80;
+const MAXIMUM_CANDIDATE_COUNT = 100;
 
 // Costs are on the scale of measureTypingError.
 const COST_PER_RANK_DECADE = 0.22;
@@ -45,7 +49,8 @@ function createCandidateSql(bigramBitIndexes: number[]): string {
         CROSS JOIN spelling_signature ON letter_mask = kept.value | added.mask
         WHERE key_length BETWEEN ? AND ?
           AND ${sharedBigramCount} >= ${bigramBitIndexes.length - MAXIMUM_LOST_BIGRAM_COUNT}
-        ORDER BY ${sharedBigramCount} DESC, entry_id
+        -- Transpositions lose many bigrams but no letter, so the same letters are worth two bigrams.
+        ORDER BY ${sharedBigramCount} + 2 * (letter_mask = ?) DESC, entry_id
         LIMIT ${MAXIMUM_CANDIDATE_COUNT}
       )
       UNION ALL SELECT id, 'layout', NULL FROM entry WHERE norm_key = ?
@@ -101,6 +106,7 @@ export async function suggestWords(database: SqlDatabase, query: string): Promis
     JSON.stringify(keptMasks),
     key.length - MAXIMUM_EDIT_COUNT,
     key.length + MAXIMUM_EDIT_COUNT,
+    createLetterMask(key),
     layoutKey,
     layoutKey,
     createLatinKey(query),

@@ -1,7 +1,11 @@
 import { compareStrings } from "../collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import { loadEnglishCorpus } from "./corpus-frequency";
-import { addIrregularFormEntries, createSpellingEntries } from "./cross-references";
+import {
+  addIrregularFormEntries,
+  addRegularFormSenses,
+  createSpellingEntries,
+} from "./cross-references";
 import type { DraftEntry } from "./draft-entry";
 import { createEnglishEntries } from "./english-entries";
 import { createInflector } from "./english-forms";
@@ -36,8 +40,12 @@ export function compileEntries(sourceLexicon: Lexicon): DraftEntry[] {
     loadEnglishCorpus()
   );
   const spellingEntries = createSpellingEntries(englishEntries, lexicon, inflect);
+  const allEnglishEntries = addIrregularFormEntries(
+    [...englishEntries, ...spellingEntries],
+    lexicon
+  );
   return [
-    ...sortByFrequency(addIrregularFormEntries([...englishEntries, ...spellingEntries], lexicon)),
+    ...sortByFrequency(addRegularFormSenses(allEnglishEntries, lexicon.coreHeadwords)),
     ...sortByFrequency(createPersianEntries(lexicon, englishEntries, persianHeadwords)),
   ];
 }

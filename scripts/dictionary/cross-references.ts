@@ -1,14 +1,24 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
-import type { Sense } from "../../core/dictionary/types";
+import type { FormKind, Sense } from "../../core/dictionary/types";
 import { describeForm } from "../../core/dictionary/form-description";
 import { groupBy, uniqueBy } from "../collections";
 import { listIrregularForms } from "../lexicon/irregular-forms";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { IrregularFormRow } from "../lexicon/rows";
-import type { DraftEntry } from "./draft-entry";
+import type { DraftEntry, WordForm } from "./draft-entry";
 import { selectIrregularSenseIndex, type Inflector } from "./english-forms";
 
 const CROSS_REFERENCE_WEIGHT = 0.3;
+/** Comparatives are left out, because most are coincidences: "number" is not "more numb". */
+const LISTED_FORM_KINDS: FormKind[] = ["plural", "thirdPerson", "past", "presentParticiple"];
+
+function createFormSense({ pos, gloss }: Sense, kinds: FormKind[], lemma: string): Sense {
+  return { pos, gloss, note: describeForm(kinds, lemma), ipaUs: null, ipaUk: null };
+}
+
+function omitKnownSenses(senses: Sense[], entry: DraftEntry): Sense[] {
+  return senses.filter((sense) => !entry.senses.some(({ gloss }) => gloss === sense.gloss));
+}
 
 /** Copies each entry under its other spelling ("colour", "colour-blind") unless that has one. */
 export function createSpellingEntries(
@@ -42,6 +52,36 @@ export function createSpellingEntries(
   return uniqueBy(variantEntries, ({ headword }) => headword);
 }
 
+function shiftSenseIndexes(forms: WordForm[], offset: number): WordForm[] {
+  return forms.map((form) => ({ ...form, senseIndex: form.senseIndex + offset }));
+}
+
+/** Ends an entry such as "rates" or "bracing" with the meaning of the core word that it inflects. */
+export function addRegularFormSenses(
+  entries: DraftEntry[],
+  coreHeadwords: Set<string>
+): DraftEntry[] {
+  const formSenses = groupBy(
+    entries
+      .filter(({ headword }) => coreHeadwords.has(headword))
+      .flatMap(({ headword, forms, senses }) =>
+        forms
+          .filter(({ kind }) => LISTED_FORM_KINDS.includes(kind))
+          .map(({ key, kind, senseIndex }) => ({
+            key,
+            sense: createFormSense(senses[senseIndex], [kind], headword),
+          }))
+      ),
+    ({ key }) => key
+  );
+  return entries.map((entry) => {
+    // A core word such as "evening" or "news" is not felt as a form of another.
+    const matches = coreHeadwords.has(entry.headword) ? [] : (formSenses.get(entry.headword) ?? []);
+    const senses = matches.map(({ sense }) => sense);
+    return { ...entry, senses: [...entry.senses, ...omitKnownSenses(senses, entry)] };
+  });
+}
+
 /**
  * Makes each irregular form lead straight to the meaning of its lemma: "went" becomes an entry, and
  * the entry "saw" gains the sense "past of see".
@@ -53,12 +93,12 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
 
   function createSense(rows: IrregularFormRow[]): Sense {
     const { senses, headword } = lemmaEntries.get(rows[0].lemma)!;
-    const { pos, gloss } = senses[selectIrregularSenseIndex(senses, rows[0].kind)];
-    const note = describeForm(
+    const sense = senses[selectIrregularSenseIndex(senses, rows[0].kind)];
+    return createFormSense(
+      sense,
       rows.map(({ kind }) => kind),
       headword
     );
-    return { pos, gloss, note, ipaUs: null, ipaUk: null };
   }
 
   const irregularRows = listIrregularForms(lexicon).filter(({ lemma }) => lemmaEntries.has(lemma));
@@ -67,10 +107,18 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
     const lemmaEntry = lemmaEntries.get(rows[0].lemma)!;
     const ownEntry = entriesByHeadword.get(form);
     if (ownEntry) {
-      const newSenses = formSenses.filter(
-        (sense) => !ownEntry.senses.some(({ gloss }) => gloss === sense.gloss)
-      );
-      entriesByHeadword.set(form, { ...ownEntry, senses: [...ownEntry.senses, ...newSenses] });
+      const newSenses = omitKnownSenses(formSenses, ownEntry);
+      // "said" means "say" far more often than "aforementioned". "left" is common in its own right.
+      const isFormLikelier = rows.some(({ kind }) => kind === "past") &&
+        lexicon.coreHeadwords.has(lemmaEntry.headword) && !lexicon.coreHeadwords.has(form);
+      const senses = isFormLikelier
+        ? [...newSenses, ...ownEntry.senses]
+        : [...ownEntry.senses, ...newSenses];
+      entriesByHeadword.set(form, {
+        ...ownEntry,
+        senses,
+        forms: shiftSenseIndexes(ownEntry.forms, senses.indexOf(ownEntry.senses[0])),
+      });
       continue;
     }
     const [pronunciation] = pronunciations.get(form)!;

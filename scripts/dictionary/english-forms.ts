@@ -75,9 +75,10 @@ export function createInflector(lexicon: Lexicon): Inflector {
 
   /** Compounds double their last letter like the word that ends them: kidnapped, formatting. */
   function endsInMonosyllabicVerb(word: string): boolean {
-    return [3, 4, 5]
-      .map((length) => word.slice(-length))
-      .some((end) => monosyllables.has(end) && verbs.has(end));
+    return [3, 4, 5].some((length) => {
+      const [start, end] = [word.slice(0, -length), word.slice(-length)];
+      return monosyllables.has(start) && monosyllables.has(end) && verbs.has(end);
+    });
   }
 
   function inflectWord(

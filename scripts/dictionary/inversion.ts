@@ -11,7 +11,7 @@ const MAXIMUM_ADDED_SENSE_COUNT = 3;
 const UNFILTERED_SENSE_COUNT = 3;
 const MINIMUM_RELATIVE_WEIGHT = 0.001;
 
-const INFLECTION_NOTE_PATTERN = /^past (?:of|and) /;
+const INFLECTION_NOTE_PATTERN = /^(?:past of|past and|plural of) /;
 
 const BASE_FREQUENCY = 0.01;
 const LATER_EQUIVALENT_WEIGHT = 0.15;

@@ -1,5 +1,4 @@
 import * as Linking from "expo-linking";
-import * as QuickActions from "expo-quick-actions";
 import { Platform } from "react-native";
 import type { Unsubscribe } from "../../core/subscription";
 import SystemModule from "../../modules/daricheh-system";
@@ -7,7 +6,7 @@ import type { ExternalLinks } from "../services";
 
 type LinkListener = (url: string) => void;
 
-/** The local module keeps the URL of a system search result or iOS shortcut until it is taken. */
+/** The local module holds Spotlight results and shortcuts on iOS, and every link on Android. */
 function subscribeToPendingLinks(listener: LinkListener): Unsubscribe {
   function reportPendingLink(): void {
     const url = SystemModule.takePendingLink();
@@ -16,37 +15,24 @@ function subscribeToPendingLinks(listener: LinkListener): Unsubscribe {
     }
   }
   const subscription = SystemModule.addListener("onPendingLink", reportPendingLink);
-  reportPendingLink();
-  return () => subscription.remove();
-}
-
-function subscribeToAndroidShortcuts(
-  listener: LinkListener,
-  isFirstSubscription: boolean
-): Unsubscribe {
-  if (isFirstSubscription && QuickActions.initial) {
-    listener(QuickActions.initial.id);
-  }
-  const subscription = QuickActions.addListener(({ id }) => listener(id));
-  return () => subscription.remove();
-}
-
-export function createExternalLinks(): ExternalLinks {
-  let isFirstSubscription = true;
-  return {
-    subscribe(listener) {
-      // Android can destroy the activity and keep this module, so each mount asks for its own URL.
-      void Linking.getInitialURL().then((url) => url && listener(url));
-      const urlSubscription = Linking.addEventListener("url", ({ url }) => listener(url));
-      const unsubscribeNative =
-        Platform.OS === "ios"
-          ? subscribeToPendingLinks(listener)
-          : subscribeToAndroidShortcuts(listener, isFirstSubscription);
-      isFirstSubscription = false;
-      return () => {
-        urlSubscription.remove();
-        unsubscribeNative();
-      };
-    },
+  // Navigation has to wait until the effects that mount the navigator have run.
+  const timer = setTimeout(reportPendingLink);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
   };
 }
+
+function subscribeToIosLinks(listener: LinkListener): Unsubscribe {
+  void Linking.getInitialURL().then((url) => url && listener(url));
+  const urlSubscription = Linking.addEventListener("url", ({ url }) => listener(url));
+  const unsubscribePendingLinks = subscribeToPendingLinks(listener);
+  return () => {
+    urlSubscription.remove();
+    unsubscribePendingLinks();
+  };
+}
+
+export const externalLinks: ExternalLinks = {
+  subscribe: Platform.OS === "ios" ? subscribeToIosLinks : subscribeToPendingLinks,
+};

@@ -11,7 +11,7 @@ import { accelerometer } from "./accelerometer";
 import { createClipFiles } from "./clip-files";
 import { clipboard } from "./clipboard";
 import { createDictionaryStorage } from "./dictionary-storage";
-import { createExternalLinks } from "./external-links";
+import { externalLinks } from "./external-links";
 import { observeForeground } from "./foreground";
 import { createIosWidget } from "./ios-widget";
 import { observeNetwork } from "./network";
@@ -44,10 +44,11 @@ export function createDeviceServices(): Services {
     widget: Platform.OS === "ios" ? createIosWidget() : androidWidget,
     searchIndex: SystemModule,
     shortcutMenu,
-    externalLinks: createExternalLinks(),
+    externalLinks,
     playHapticTap: () =>
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(() => undefined),
-    announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+    announce: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     shareText,
     async openWebPage(url) {
       await Linking.openURL(url);

@@ -1,5 +1,11 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioSource } from "expo-audio";
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioSource,
+} from "expo-audio";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 import { CLIP_LOADERS } from "../../assets/databases/clip-index";
 import type { Accent } from "../../core/dictionary/types";
 import type { PlaybackOptions, Speaker } from "../../core/pronunciation/play-order";
@@ -7,15 +13,10 @@ import { ACCENT_LOCALES, selectVoice } from "../../core/pronunciation/voices";
 
 const STATUS_INTERVAL_MS = 100;
 
-function configureAudioSession(): Promise<void> {
-  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
-}
-
 async function playSource(
   source: AudioSource,
   { signal, onStart }: PlaybackOptions
 ): Promise<void> {
-  await configureAudioSession();
   if (signal.aborted) {
     return;
   }
@@ -47,7 +48,6 @@ async function speak(
   accent: Accent,
   { signal, onStart }: PlaybackOptions
 ): Promise<void> {
-  await configureAudioSession();
   const voices = (await Speech.getAvailableVoicesAsync()).map(
     ({ identifier, language, quality }) => ({
       identifier,
@@ -72,8 +72,25 @@ async function speak(
   );
 }
 
+let activeSoundCount = 0;
+
+/** iOS keeps other apps' audio ducked until the session ends, and expo-speech never ends it. */
+async function playInSession(play: () => Promise<void>): Promise<void> {
+  activeSoundCount++;
+  try {
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
+    await play();
+  } finally {
+    if (--activeSoundCount === 0 && Platform.OS === "ios") {
+      // This rejects while the last sound is still being stopped.
+      await setIsAudioActiveAsync(false).catch(() => undefined);
+    }
+  }
+}
+
 export const speaker: Speaker = {
-  playBundledClip: async (fileName, options) => playSource(CLIP_LOADERS[fileName](), options),
-  playFile: (uri, options) => playSource({ uri }, options),
-  speak,
+  playBundledClip: (fileName, options) =>
+    playInSession(() => playSource(CLIP_LOADERS[fileName](), options)),
+  playFile: (uri, options) => playInSession(() => playSource({ uri }, options)),
+  speak: (text, accent, options) => playInSession(() => speak(text, accent, options)),
 };

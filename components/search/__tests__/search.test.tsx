@@ -72,11 +72,20 @@ test("the field neither corrects nor capitalises", async () => {
   expect(getSearchField().props).toMatchObject({ autoCorrect: false, autoCapitalize: "none" });
 });
 
-test("keystrokes inside the debounce cause one search", async () => {
-  const device = await renderApp();
+test("a keystroke that is replaced inside the debounce is not searched", async () => {
+  const handleQuery = jest.fn();
+  await renderApp({ dictionaryStorage: interceptQueries("a", handleQuery) });
   fireEvent.changeText(getSearchField(), "a");
   await advanceTime(DEBOUNCE_MS - 1);
   await typeText("ap");
+  expect(handleQuery).not.toHaveBeenCalled();
+});
+
+test("the result count is announced once typing pauses", async () => {
+  const device = await renderApp();
+  await typeText("a");
+  await typeText("ap");
+  await advanceTime(1000);
   expect(device.getState().announcements).toEqual(["50 results"]);
 });
 
@@ -115,10 +124,16 @@ test("an inflected match says why it matched", async () => {
   expect(screen.getByText(/(plural|form) of study/)).toBeOnTheScreen();
 });
 
-test("an inflected match below many prefix matches is also pinned above them", async () => {
+test("an inflected match below prefix matches is also pinned above them", async () => {
   await renderApp();
   await typeText("books");
   expect(listRowLabels()[0]).toMatch(/^book, plural of book/);
+});
+
+test("return opens the pinned match", async () => {
+  await renderApp();
+  await openWord("books");
+  expect(screen.getByRole("heading", { name: "book" })).toBeOnTheScreen();
 });
 
 test("going back keeps the query and its results", async () => {

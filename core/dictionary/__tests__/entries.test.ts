@@ -16,6 +16,7 @@ test.each([
   ["run", "دویدن"],
   ["fair", "عادلانه"],
   ["went", "رفتن"],
+  ["said", "گفتن"],
   ["colour", "رنگ"],
   ["شیر", "milk"],
   ["روشن", "bright"],
@@ -31,6 +32,10 @@ test.each([
   ["record", "ˈrekərd", "ˈrekɔːd"],
 ])("%s is /%s/ and /%s/", async (headword, ipaUs, ipaUk) => {
   expect(await load(headword)).toMatchObject({ ipaUs, ipaUk });
+});
+
+test("an entry that is also a regular form of a common word says so", async () => {
+  expect((await load("effects")).senses.map(({ note }) => note)).toContain("plural of effect");
 });
 
 test("a homograph lists each reading, and its senses say which applies", async () => {

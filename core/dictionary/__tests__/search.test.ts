@@ -117,6 +117,9 @@ describe("inflected matches", () => {
     ["made up her mind", "make up one's mind"],
     ["ice creams", "ice cream"],
     ["to wander", "wander"],
+    ["kidnapped", "kidnap"],
+    ["sooooo", "so"],
+    ["خیلیییی", "خیلی"],
     ["گل\u200Cها", "گل"],
     ["کتابهایم", "کتاب"],
     ["خانه‌ای", "خانه"],
@@ -133,6 +136,7 @@ describe("inflected matches", () => {
     ["کار می\u200Cکنم", "کار کردن"],
     ["میخوام", "خواستن"],
     ["نمیرم", "رفتن"],
+    ["منتظرتم", "منتظر"],
   ])("%s finds %s", async (query, expectedHeadword) => {
     expect(await listMatches(query, ["inflected"])).toContain(expectedHeadword);
   });
@@ -141,6 +145,7 @@ describe("inflected matches", () => {
     ["begining", "begin"],
     ["stoped", "stop"],
     ["goed", "go"],
+    ["developped", "develop"],
     ["hoping", "hop"],
     ["corner", "corn"],
     ["beautifuler", "beautiful"],
@@ -159,6 +164,7 @@ describe("suggestions", () => {
     ["begining", "beginning"],
     ["definately", "definitely"],
     ["stoped", "stop"],
+    ["gaurentee", "guarantee"],
     ["حاظر", "حاضر"],
     ["hkshk", "انسان"],
     [";jhf", "کتاب"],

@@ -1,8 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 import { speaker } from "../speaker";
 
-jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock("expo-audio", () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => undefined),
+}));
 jest.mock("expo-speech", () => ({
   VoiceQuality: { Enhanced: "Enhanced" },
   getAvailableVoicesAsync: async () => [
@@ -59,5 +64,13 @@ test("speech plays in silent mode, ducks other audio and uses a voice of the acc
   expect(Speech.speak).toHaveBeenCalledWith(
     "water",
     expect.objectContaining({ voice: "british", language: "en-GB" })
+  );
+});
+
+test("on iOS only, the audio session ends after speech", async () => {
+  jest.mocked(setIsAudioActiveAsync).mockClear();
+  await speaker.speak("water", "us", { signal: new AbortController().signal, onStart: jest.fn() });
+  expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(
+    Platform.OS === "ios" ? [[false]] : []
   );
 });
