@@ -109,8 +109,10 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
     if (ownEntry) {
       const newSenses = omitKnownSenses(formSenses, ownEntry);
       // "said" means "say" far more often than "aforementioned". "left" is common in its own right.
-      const isFormLikelier = rows.some(({ kind }) => kind === "past") &&
-        lexicon.coreHeadwords.has(lemmaEntry.headword) && !lexicon.coreHeadwords.has(form);
+      const isFormLikelier =
+        rows.some(({ kind }) => kind === "past") &&
+        lexicon.coreHeadwords.has(lemmaEntry.headword) &&
+        !lexicon.coreHeadwords.has(form);
       const senses = isFormLikelier
         ? [...newSenses, ...ownEntry.senses]
         : [...ownEntry.senses, ...newSenses];
