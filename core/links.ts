@@ -1,6 +1,6 @@
 import type { WordReference } from "./dictionary/types";
 
-export const URL_SCHEME = "daricheh";
+const URL_SCHEME = "daricheh";
 
 const URL_PREFIX = `${URL_SCHEME}://`;
 

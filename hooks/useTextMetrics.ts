@@ -3,7 +3,7 @@ import { MAXIMUM_SYSTEM_SCALED_SIZE, TEXT_SIZES, type TextVariant } from "../con
 import { useAppearance } from "../contexts/AppearanceContext";
 
 /** The width of a typical bold letter. */
-const LETTER_WIDTH_EM = 0.6;
+export const LETTER_WIDTH_EM = 0.6;
 
 type TextMetrics = {
   fontSize: number;

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", minHeight: ROW_HEIGHT },
   titleHeader: {
     columnGap: 10,
+    paddingVertical: 6,
     paddingHorizontal: GUTTER + LABEL_INSET,
     flexWrap: "wrap",
     alignContent: "center",

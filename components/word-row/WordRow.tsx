@@ -4,14 +4,14 @@ import { shortenGloss } from "../../core/dictionary/gloss";
 import type { WordSummary } from "../../core/dictionary/types";
 import { getGlossLanguage } from "../../core/dictionary/word";
 import { openEntry } from "../../hooks/open-entry";
-import { useTextMetrics } from "../../hooks/useTextMetrics";
+import { LETTER_WIDTH_EM, useTextMetrics } from "../../hooks/useTextMetrics";
 import type { TouchableProps } from "../button/Touchable";
 import { PressableRow } from "../card/PressableRow";
 import { AppText } from "../text/AppText";
 import { EmphasizedText } from "../text/EmphasizedText";
 
-/** With less room than this beside the headword, the meaning takes a line of its own. */
-const MINIMUM_GLOSS_WIDTH_EM = 6.5;
+/** With room for fewer letters than this beside the headword, the meaning takes its own line. */
+const VISIBLE_GLOSS_LENGTH = 11;
 
 export type WordRowProps = Omit<TouchableProps, "children" | "style"> & {
   word: WordSummary;
@@ -26,6 +26,8 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
   const { displayedSize } = useTextMetrics("body");
   const isPersian = lang === "fa";
   const gloss = shortenGloss(word.gloss);
+  const minimumGlossWidth =
+    Math.min(gloss.length, VISIBLE_GLOSS_LENGTH) * LETTER_WIDTH_EM * displayedSize;
   const emphasisLength = headword.toLowerCase().startsWith(typedPrefix.toLowerCase())
     ? typedPrefix.length
     : 0;
@@ -67,7 +69,7 @@ export function WordRow({ word, detail, typedPrefix = "", ...rowProps }: WordRow
         lang={getGlossLanguage(lang)}
         color="textMuted"
         numberOfLines={1}
-        style={[styles.gloss, { flexBasis: MINIMUM_GLOSS_WIDTH_EM * displayedSize }]}
+        style={[styles.gloss, { flexBasis: minimumGlossWidth }]}
       >
         {gloss}
       </AppText>

@@ -29,7 +29,7 @@ function defineRules(
 }
 
 /** Suffix positions from the end of the word inward. A word has at most one suffix in each. */
-export const SUFFIX_POSITIONS: SuffixRule[][] = [
+const SUFFIX_POSITIONS: SuffixRule[][] = [
   defineRules("other", CLITIC_HOSTS, [
     [/([^اوه])(?:یم|ید|ند)$/, "$1", "خوشحالیم"],
     [/([هی])(?:ایم|اید|اند|است)$/, "$1", "خسته‌اند"],

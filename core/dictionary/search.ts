@@ -8,7 +8,7 @@ import { removeDuplicateWords } from "./word";
 
 export const DEBOUNCE_MS = 80;
 export const MAXIMUM_RESULT_COUNT = 50;
-export const MAXIMUM_QUERY_LENGTH = 100;
+const MAXIMUM_QUERY_LENGTH = 100;
 const MAXIMUM_INFLECTED_COUNT = 5;
 const LAST_CODE_POINT = "\u{10FFFF}";
 

@@ -1,6 +1,6 @@
-export const SHAKE_THRESHOLD_G = 2.5;
-export const SHAKE_WINDOW_MS = 500;
-export const SHAKE_COOLDOWN_MS = 1000;
+const SHAKE_THRESHOLD_G = 2.5;
+const SHAKE_WINDOW_MS = 500;
+const SHAKE_COOLDOWN_MS = 1000;
 
 /** A stroke is acceleration beyond this, gravity removed, in one direction along the shake's axis. */
 const STROKE_THRESHOLD_G = 1.5;

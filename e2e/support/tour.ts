@@ -15,7 +15,7 @@ type Visit = (stateName: string) => Promise<void>;
 const ANIMATION_MS = 400;
 
 const EXTREME_ENTRY_ORDERS = {
-  "longest-headword": "length(headword) DESC",
+  "longest-english": "lang, length(headword) DESC",
   "longest-word": "headword GLOB '*[ -]*', length(headword) DESC",
   "longest-ipa": "length(ipa_us) DESC",
   "longest-persian": "lang DESC, length(headword) DESC",

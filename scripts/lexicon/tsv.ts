@@ -24,7 +24,7 @@ export function listTsvFiles(dataDirectory: string, source: string): string[] {
 }
 
 /** Trimming each column also removes a BOM and the carriage return of a CRLF file. */
-export function splitTsvLine(line: string): string[] {
+function splitTsvLine(line: string): string[] {
   return line
     .trimEnd()
     .split("\t")
