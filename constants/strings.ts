@@ -26,7 +26,8 @@ export const STRINGS = {
   startup: {
     loading: "Preparing the dictionary…",
     damaged: "Dictionary data damaged — reinstall",
-    damagedHint: "Delete Daricheh and install it again to restore the dictionary.",
+    damagedHint:
+      "Installing Daricheh again restores the dictionary. Deleting the app also deletes your history and favourites.",
     storageFull: "Not enough storage",
     storageFullHint: (megabytes: number): string =>
       `The dictionary needs about ${megabytes} MB. Free up some space, then try again.`,

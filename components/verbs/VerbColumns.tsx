@@ -6,7 +6,7 @@ import { useLineCapacity } from "../../hooks/useTextMetrics";
 
 const COLUMN_INDEXES = [0, 1, 2];
 /** When a form of this length does not fit a column, every row is stacked, so they all match. */
-const TYPICAL_FORM_LENGTH = 8;
+const TYPICAL_FORM_LENGTH = 9;
 
 export function listVerbCells({ base, past, pastParticiple }: IrregularVerb): string[][] {
   return [[base], past, pastParticiple];
