@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from "react";
-import { useColorScheme, useWindowDimensions } from "react-native";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from "react-native";
 import { FONT_SCALES } from "../constants/typography";
 import { createRequiredContext } from "./required-context";
 import { useSetting } from "./UserDataContext";
@@ -10,7 +10,8 @@ type Appearance = {
   appFontScale: number;
   /** From the system's text size, which React Native applies on top. */
   systemFontScale: number;
-  windowWidth: number;
+  /** Measured, because the root view can be narrower than its window. */
+  appWidth: number;
 };
 
 const [AppearanceContext, useAppearance] = createRequiredContext<Appearance>("AppearanceContext");
@@ -22,9 +23,16 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const isDark = useColorScheme() === "dark";
   const appFontScale = FONT_SCALES[useSetting("fontSize")];
   const { fontScale: systemFontScale, width: windowWidth } = useWindowDimensions();
+  const [appWidth, setAppWidth] = useState(windowWidth);
   const appearance = useMemo(
-    () => ({ isDark, appFontScale, systemFontScale, windowWidth }),
-    [isDark, appFontScale, systemFontScale, windowWidth]
+    () => ({ isDark, appFontScale, systemFontScale, appWidth }),
+    [isDark, appFontScale, systemFontScale, appWidth]
   );
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return (
+    <View style={styles.app} onLayout={({ nativeEvent }) => setAppWidth(nativeEvent.layout.width)}>
+      <AppearanceContext value={appearance}>{children}</AppearanceContext>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

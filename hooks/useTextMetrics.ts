@@ -26,6 +26,6 @@ export function useTextMetrics(variant: TextVariant): TextMetrics {
 /** Estimates how many letters fit on a line that is `inset` inside the screen's gutters. */
 export function useLineCapacity(variant: TextVariant, inset: number): number {
   const lineWidth =
-    Math.min(useAppearance().windowWidth, MAXIMUM_CONTENT_WIDTH) - 2 * (GUTTER + inset);
+    Math.min(useAppearance().appWidth, MAXIMUM_CONTENT_WIDTH) - 2 * (GUTTER + inset);
   return lineWidth / (LETTER_WIDTH_EM * useTextMetrics(variant).displayedSize);
 }

@@ -11,8 +11,8 @@ const MINIMUM_HEIGHT_FOR_TITLE = 480;
 const MINIMUM_WIDTH_FOR_LANGUAGES = 350;
 
 export function SearchHeader(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const { appFontScale, systemFontScale } = useAppearance();
+  const { height } = useWindowDimensions();
+  const { appFontScale, systemFontScale, appWidth } = useAppearance();
   const textScale = appFontScale * systemFontScale;
   if (height < MINIMUM_HEIGHT_FOR_TITLE) {
     return <View style={styles.spacer} />;
@@ -22,7 +22,7 @@ export function SearchHeader(): ReactNode {
       <AppText lang="fa" variant="field" fontStyle="bold" color="accent" style={styles.persianName}>
         {STRINGS.appNamePersian}
       </AppText>
-      {width >= MINIMUM_WIDTH_FOR_LANGUAGES * textScale && (
+      {appWidth >= MINIMUM_WIDTH_FOR_LANGUAGES * textScale && (
         <View style={styles.languages}>
           <AppText variant="note" color="textMuted">
             {STRINGS.search.english}
