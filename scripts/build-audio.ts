@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { buildClips } from "./audio/build";
 import { listUsableClips } from "./audio/clip-files";
-import { sum } from "./collections";
+import { sum } from "../core/sum";
 import { readLexicon } from "./lexicon/read-lexicon";
 import { AUDIO_DIRECTORY, DATA_DIRECTORY } from "./paths";
 import { InputError, runCommand } from "./run-command";

@@ -20,10 +20,6 @@ export function uniqueBy<Item>(items: Iterable<Item>, getKey: (item: Item) => st
   return [...groupBy(items, getKey).values()].map(([firstItem]) => firstItem);
 }
 
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Compares by code unit, so the order does not depend on the machine's locale. */
 export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : Number(left > right);

@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { loadEntry } from "../core/dictionary/entries";
 import { describeForm } from "../core/dictionary/form-description";
 import { searchWithSuggestions } from "../core/dictionary/search";
+import { formatPhonetics } from "../core/dictionary/share-text";
 import type { Entry, SearchOutcome } from "../core/dictionary/types";
 import type { SqlDatabase } from "../core/sql-database";
 import { openNodeDatabase } from "./node-database";
@@ -60,7 +61,7 @@ function formatText({ results, suggestions, entry }: Lookup): string {
         : result.headword
     );
   return [
-    `${entry.headword}  ${entry.faPhonetic ?? `US /${entry.ipaUs}/  UK /${entry.ipaUk}/`}`,
+    `${entry.headword}  ${formatPhonetics(entry)}`,
     ...entry.senses.map(
       ({ pos, gloss, note }, index) =>
         `  ${index + 1}. ${pos}  ${gloss}${note ? `  [${note}]` : ""}`

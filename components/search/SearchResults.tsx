@@ -67,7 +67,7 @@ export const SearchResults = memo(function SearchResults({
       <ScreenList
         items={results}
         query={query}
-        // Keyed by position, each row is updated in place and none is moved or measured anew.
+        // Keyed by position, each row is updated in place and none is moved.
         getKey={(_result, index) => String(index)}
         renderItem={(result, index) => (
           <CardSegment index={index} count={results.length}>

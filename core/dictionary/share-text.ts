@@ -19,6 +19,10 @@ function markLine(line: string, lang: Language): string {
   return DIRECTION_MARKS[lang] + line + DIRECTION_MARKS[lang];
 }
 
+export function formatPhonetics(entry: Entry): string {
+  return entry.faPhonetic ?? `US /${entry.ipaUs}/  UK /${entry.ipaUk}/`;
+}
+
 /** Each line is in one language, so no line depends on how an app orders mixed text. */
 export function createShareText(entry: Entry): string {
   const glossLanguage = getGlossLanguage(entry.lang);
@@ -29,7 +33,7 @@ export function createShareText(entry: Entry): string {
     );
   return [
     markLine(entry.headword, entry.lang),
-    markLine(entry.faPhonetic ?? `US /${entry.ipaUs}/  UK /${entry.ipaUk}/`, "en"),
+    markLine(formatPhonetics(entry), "en"),
     ...senseLines,
   ].join("\n");
 }

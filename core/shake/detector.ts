@@ -1,3 +1,5 @@
+import { sum } from "../sum";
+
 const SHAKE_THRESHOLD_G = 2.5;
 const SHAKE_WINDOW_MS = 500;
 const SHAKE_COOLDOWN_MS = 1000;
@@ -35,10 +37,6 @@ function multiplyVectors(left: AccelerationSample, right: AccelerationSample): n
 
 function measureMagnitude(sample: AccelerationSample): number {
   return Math.sqrt(multiplyVectors(sample, sample));
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 /** Back-and-forth motion averages to zero, so the mean of the window estimates gravity. */

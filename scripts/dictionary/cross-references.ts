@@ -84,7 +84,7 @@ export function addRegularFormSenses(
 
 /**
  * Makes each irregular form lead straight to the meaning of its lemma: "went" becomes an entry, and
- * the entry "saw" gains the sense "past of see".
+ * the entry "fell" gains the sense "past of fall".
  */
 export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon): DraftEntry[] {
   const entriesByHeadword = new Map(entries.map((entry) => [entry.headword, entry]));
@@ -108,7 +108,7 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
     const ownEntry = entriesByHeadword.get(form);
     if (ownEntry) {
       const newSenses = omitKnownSenses(formSenses, ownEntry);
-      // "said" means "say" far more often than "aforementioned". "left" is common in its own right.
+      // "felt" is the past of "feel" more often than a fabric. "left" is common in its own right.
       const isFormLikelier =
         rows.some(({ kind }) => kind === "past") &&
         lexicon.coreHeadwords.has(lemmaEntry.headword) &&

@@ -59,9 +59,7 @@ function findInflectingIndex(words: string[], pos: PartOfSpeech): number {
   return prepositionIndex === -1 ? words.length - 1 : prepositionIndex - 2;
 }
 
-export type Inflection = WordForm & { spelling: string };
-
-export type Inflector = (headword: string, senses: Sense[], ipa: string) => Inflection[];
+export type Inflector = (headword: string, senses: Sense[], ipa: string) => WordForm[];
 
 export function createInflector(lexicon: Lexicon): Inflector {
   const irregularRows = groupBy(listIrregularForms(lexicon), ({ lemma }) => lemma);
@@ -116,8 +114,8 @@ export function createInflector(lexicon: Lexicon): Inflector {
       }
       const wordIpa = (sense.ipaUs ?? ipa).split(" ")[index / 2] ?? "";
       return inflectWord(words[index], sense.pos, wordIpa).map(({ form, kind }) => {
-        const spelling = words.with(index, form).join("");
-        return { spelling, key: normalizeKey(spelling), kind, senseIndex: senses.indexOf(sense) };
+        const key = normalizeKey(words.with(index, form).join(""));
+        return { key, kind, senseIndex: senses.indexOf(sense) };
       });
     });
     return uniqueBy(inflections, ({ key }) => key);

@@ -1,5 +1,5 @@
 import { splitWords } from "../../core/dictionary/normalization";
-import { sum } from "../collections";
+import { sum } from "../../core/sum";
 import type { EnglishCorpus } from "./corpus-frequency";
 import type { DraftEntry } from "./draft-entry";
 

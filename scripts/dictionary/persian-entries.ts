@@ -1,5 +1,6 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
-import { groupBy, sum, uniqueBy } from "../collections";
+import { sum } from "../../core/sum";
+import { groupBy, uniqueBy } from "../collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { PersianSenseRow } from "../lexicon/rows";
 import { getReadingKey } from "../lexicon/transliteration";
