@@ -1,7 +1,7 @@
 import type { SqlDatabase } from "../sql-database";
 import { splitEquivalents } from "./gloss";
 import { normalizeKey } from "./normalization";
-import type { Entry, IrregularVerb, WordReference } from "./types";
+import { FORM_KINDS, type Entry, type IrregularVerb, type WordReference } from "./types";
 
 const IRREGULAR_VERB_JSON = `json_object(
   'base', base, 'past', json(past), 'pastParticiple', json(past_participle), 'note', note
@@ -28,8 +28,12 @@ const ENTRY_SQL = `
     'clips', (SELECT json_group_object(accent, file) FROM audio_clip WHERE entry_id = entry.id)
   ) AS json
   FROM entry
-  WHERE norm_key = ? AND lang = ?
-  ORDER BY headword = ? DESC, id
+  WHERE lang = ? AND id IN (
+    SELECT id FROM entry WHERE norm_key = ?
+    UNION ALL
+    SELECT entry_id FROM word_form WHERE form_key = ? AND kind = ${FORM_KINDS.indexOf("spelling")}
+  )
+  ORDER BY headword = ? DESC, norm_key = ? DESC, id
   LIMIT 1`;
 
 async function findHeadwords(database: SqlDatabase, spellings: string[]): Promise<string[]> {
@@ -41,18 +45,15 @@ async function findHeadwords(database: SqlDatabase, spellings: string[]): Promis
 }
 
 /**
- * Loads the entry spelt `headword`, or else the most frequent one with the same key, so that a
- * stored word still opens after a correction to its spacing or case.
+ * Loads the entry spelt `headword`, or else the most frequent one with the same key, or else its
+ * standard spelling, so that a stored word still opens after a correction to the lexicon.
  */
 export async function loadEntry(
   database: SqlDatabase,
   { lang, headword }: WordReference
 ): Promise<Entry | null> {
-  const [row] = await database.getAll<{ json: string }>(ENTRY_SQL, [
-    normalizeKey(headword),
-    lang,
-    headword,
-  ]);
+  const key = normalizeKey(headword);
+  const [row] = await database.getAll<{ json: string }>(ENTRY_SQL, [lang, key, key, headword, key]);
   if (!row) {
     return null;
   }

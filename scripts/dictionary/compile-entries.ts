@@ -3,6 +3,7 @@ import type { Lexicon } from "../lexicon/read-lexicon";
 import { loadEnglishCorpus } from "./corpus-frequency";
 import {
   addIrregularFormEntries,
+  addNonstandardSpellings,
   addRegularFormSenses,
   createSpellingEntries,
 } from "./cross-references";
@@ -41,7 +42,7 @@ export function compileEntries(sourceLexicon: Lexicon): DraftEntry[] {
   );
   const spellingEntries = createSpellingEntries(englishEntries, lexicon, inflect);
   const allEnglishEntries = addIrregularFormEntries(
-    [...englishEntries, ...spellingEntries],
+    [...addNonstandardSpellings(englishEntries, lexicon), ...spellingEntries],
     lexicon
   );
   return [

@@ -52,6 +52,17 @@ export function createSpellingEntries(
   return uniqueBy(variantEntries, ({ headword }) => headword);
 }
 
+/** Makes a nonstandard spelling ("publically") lead to the standard one, with no entry of its own. */
+export function addNonstandardSpellings(entries: DraftEntry[], lexicon: Lexicon): DraftEntry[] {
+  const spellingRows = groupBy(lexicon.nonstandardSpellings, ({ standard }) => standard);
+  return entries.map((entry) => {
+    const spellings = (spellingRows.get(entry.headword) ?? []).map(
+      ({ variant }): WordForm => ({ key: normalizeKey(variant), kind: "spelling", senseIndex: 0 })
+    );
+    return { ...entry, forms: [...entry.forms, ...spellings] };
+  });
+}
+
 function shiftSenseIndexes(forms: WordForm[], offset: number): WordForm[] {
   return forms.map((form) => ({ ...form, senseIndex: form.senseIndex + offset }));
 }

@@ -28,7 +28,14 @@ const REGULAR_FORMS: Partial<Record<PartOfSpeech, RegularForm[]>> = {
 };
 
 /** Longer adjectives take "more" and "most". */
-const GRADABLE_PATTERN = /^(?:un)?[^aeiouy]*[aeiouy]+[^aeiouy]*(?:e|le|ow|er|e?y|[aeiou]+[dt]e?)?$/;
+const GRADABLE_PATTERN =
+  /^(?:un)?[^aeiouy]*[aeiouy]+[^aeiouy]*(?:e|le|ow|er|e?y|ely|[aeiou]+[dt]e?)?$/;
+/** Determiners are filed as adjectives, but "thier" is not "more thy". */
+const DETERMINER_PATTERN = /^(?:an?|the|this|that|my|thy|your|his|her|its|our|any|all|no|one)$/;
+/** An unstressed last syllable that keeps a full vowel doubles its consonant: "formatted". */
+const FULL_FINAL_VOWEL_PATTERN = /(?:[æeʌ]|[ɑɔ]ː)[^iɪeæɑɒɔʊuʌɜəaor]$/;
+/** A silent last letter is not doubled: "debuted". */
+const FINAL_VOWEL_PATTERN = /[ɪʊː]$/;
 const IPA_VOWEL_PATTERN = /[eaɔ]ɪ|[aoə]ʊ|[iɪeæɑɒɔʊuʌɜəao]/g;
 
 export function selectIrregularSenseIndex(senses: Sense[], kind: FormKind): number {
@@ -64,6 +71,7 @@ export type Inflector = (headword: string, senses: Sense[], ipa: string) => Word
 export function createInflector(lexicon: Lexicon): Inflector {
   const irregularRows = groupBy(listIrregularForms(lexicon), ({ lemma }) => lemma);
   const irregularBases = new Set(lexicon.irregularVerbs.map(({ base }) => base));
+  const headwords = new Set(lexicon.englishSenses.map(({ headword }) => headword.toLowerCase()));
   const verbs = new Set(
     lexicon.englishSenses.filter(({ pos }) => pos === "verb").map(({ headword }) => headword)
   );
@@ -71,7 +79,7 @@ export function createInflector(lexicon: Lexicon): Inflector {
     lexicon.pronunciations.filter(({ us }) => !us.includes("ˈ")).map(({ headword }) => headword)
   );
 
-  /** Compounds double their last letter like the word that ends them: kidnapped, formatting. */
+  /** Compounds double their last letter like the word that ends them: kidnapped, outfitting. */
   function endsInMonosyllabicVerb(word: string): boolean {
     return [3, 4, 5].some((length) => {
       const [start, end] = [word.slice(0, -length), word.slice(-length)];
@@ -91,17 +99,25 @@ export function createInflector(lexicon: Lexicon): Inflector {
         ? !["plural", "comparative", "superlative"].includes(kind)
         : kinds.includes(kind)
     );
-    const isStressed = isFinalSyllableStressed(ipa);
+    const isStressed = isFinalSyllableStressed(ipa) && !FINAL_VOWEL_PATTERN.test(ipa);
+    const hasBothSpellings =
+      !isStressed && (FULL_FINAL_VOWEL_PATTERN.test(ipa) || endsInMonosyllabicVerb(word));
+    const isGradable = GRADABLE_PATTERN.test(word) && !DETERMINER_PATTERN.test(word);
     const suffixedForms = regularForms
       .filter(({ kind }) => !(kind === "past" && irregularBases.has(word)))
-      .filter(() => regularForms !== COMPARISON_FORMS || GRADABLE_PATTERN.test(word))
+      .filter(() => regularForms !== COMPARISON_FORMS || isGradable)
       .flatMap(({ kind, suffix }) =>
         [
           ...addSuffix(word, suffix, isStressed),
-          ...(!isStressed && endsInMonosyllabicVerb(word) ? addSuffix(word, suffix, true) : []),
+          ...(hasBothSpellings ? addSuffix(word, suffix, true) : []),
         ].map((form) => ({ form, kind }))
       );
-    return [...irregularForms, ...suffixedForms];
+    // Lyrics and dialogue drop the g of common verbs: "lovin'". "basin" is a word of its own.
+    const spokenForms = suffixedForms
+      .filter(({ kind }) => kind === "presentParticiple" && lexicon.coreHeadwords.has(word))
+      .map(({ form, kind }) => ({ form: form.slice(0, -1), kind }))
+      .filter(({ form }) => !headwords.has(form));
+    return [...irregularForms, ...suffixedForms, ...spokenForms];
   }
 
   return (headword, senses, ipa) => {

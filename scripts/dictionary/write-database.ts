@@ -1,5 +1,6 @@
 import Database from "better-sqlite3";
 import { createLatinKey } from "../../core/dictionary/latin-key";
+import { normalizeKey } from "../../core/dictionary/normalization";
 import { DICTIONARY_SCHEMA } from "../../core/dictionary/schema";
 import { MAXIMUM_RESULT_COUNT } from "../../core/dictionary/search";
 import { createBigramMask, createLetterMask } from "../../core/dictionary/spelling-signature";
@@ -7,6 +8,7 @@ import { FORM_KINDS } from "../../core/dictionary/types";
 import type { SqlValue } from "../../core/sql-database";
 import { getClipFileName } from "../audio/clip-files";
 import { groupBy } from "../collections";
+import { addSuffix } from "../lexicon/english-inflection";
 import { findHeadwordRanges } from "../lexicon/headword-ranges";
 import { createIrregularFormLookup } from "../lexicon/irregular-forms";
 import type { Lexicon } from "../lexicon/read-lexicon";
@@ -124,27 +126,38 @@ function insertFrequentPrefixes(
   }
 }
 
-function insertSearchKeys(
-  insert: Insert,
-  { id, key, lang, rank, forms, readings }: NumberedEntry
-): void {
-  const insertSignature = (spellingKey: string, formKey: string | null): void =>
-    insert("spelling_signature", [
-      createLetterMask(spellingKey),
-      spellingKey.length,
-      id,
-      createBigramMask(spellingKey),
-      formKey,
-    ]);
+function insertSignature(insert: Insert, { id, key }: NumberedEntry, formKey: string | null): void {
+  const spellingKey = formKey ?? key;
+  insert("spelling_signature", [
+    createLetterMask(spellingKey),
+    spellingKey.length,
+    id,
+    createBigramMask(spellingKey),
+    formKey,
+  ]);
+}
 
-  insertSignature(key, null);
+function insertSearchKeys(insert: Insert, entry: NumberedEntry): void {
+  const { id, key, lang, rank, forms, readings } = entry;
+  insertSignature(insert, entry, null);
   for (const form of forms.filter((candidate) => candidate.key !== key)) {
     insert("word_form", [form.key, id, FORM_KINDS.indexOf(form.kind), form.senseIndex + 1]);
     if (lang === "en" && rank <= SUGGESTED_FORM_RANK_LIMIT) {
-      insertSignature(form.key, form.key);
+      insertSignature(insert, entry, form.key);
     }
   }
   readings.forEach((reading) => insert("latin_spelling", [createLatinKey(reading), id]));
+}
+
+/** Makes a learner's "teached" suggest "teach" and "taught". */
+function insertRegularizedPasts(insert: Insert, entries: NumberedEntry[], lexicon: Lexicon): void {
+  const entriesByHeadword = new Map(entries.map((entry) => [entry.headword, entry]));
+  for (const { base, past } of lexicon.irregularVerbs) {
+    const [regularizedPast] = addSuffix(base, "ed", true);
+    for (const headword of [base, ...past]) {
+      insertSignature(insert, entriesByHeadword.get(headword)!, normalizeKey(regularizedPast));
+    }
+  }
 }
 
 /** Returns the bytes of the database file. `clips` are the recordings that the app bundles. */
@@ -163,6 +176,7 @@ export function serializeDatabase(
     insertClips(insert, entries, clips);
     insertFrequentPrefixes(insert, entries, 1);
     entries.forEach((entry) => insertSearchKeys(insert, entry));
+    insertRegularizedPasts(insert, entries, lexicon);
   })();
   database.exec("VACUUM");
   const bytes = database.serialize();

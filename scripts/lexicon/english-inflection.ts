@@ -8,7 +8,11 @@ const SPELLING_RULES: Record<SuffixKind, SpellingRule[]> = {
     { ending: /([^aeiou]|qu)y$/, replacements: ["$1ies"], example: "studies" },
     { ending: /(..)sis$/, replacements: ["$1ses"], example: "hypotheses" },
     { ending: /(..)man$/, replacements: ["$1men", "$1mans"], example: "firemen" },
-    { ending: /(mach|poch|arch|tech)$/, replacements: ["$1s", "$1es"], example: "stomachs" },
+    {
+      ending: /(mach|[lp]och|nuch|arch|tech|ynch)$/,
+      replacements: ["$1s", "$1es"],
+      example: "stomachs",
+    },
     { ending: /(quiz|whiz|fez)$/, replacements: ["$1zes"], example: "quizzes" },
     { ending: /(s|x|z|sh|ch)$/, replacements: ["$1es"], example: "boxes" },
     { ending: /([^aeiou]o)$/, replacements: ["$1s", "$1es"], example: "heroes" },
@@ -23,6 +27,7 @@ const SPELLING_RULES: Record<SuffixKind, SpellingRule[]> = {
     { ending: /ie$/, replacements: ["ying"], example: "dying" },
     { ending: /ic$/, replacements: ["icking"], example: "panicking" },
     { ending: /(^be|[eoy]e)$/, replacements: ["$1ing"], example: "seeing" },
+    { ending: /(ing|^[cg]l?u|^ag)e$/, replacements: ["$1ing", "$1eing"], example: "bingeing" },
     { ending: /e?$/, replacements: ["ing"], example: "making" },
   ],
   er: [
@@ -36,11 +41,13 @@ const SPELLING_RULES: Record<SuffixKind, SpellingRule[]> = {
 };
 
 const SHORT_FINAL_SYLLABLE_PATTERN = /(?:^|[^aeiou]|qu)[aeiou][bdfgklmnprstvz]$/;
+/** British spelling doubles a final l after any vowel that is a syllable of its own. */
+const DOUBLED_L_PATTERN = /(?:[^aeiou][aeiou]|[iu][ae])l$/;
 
 /**
  * Returns the regular spellings of `word` with `suffix`. A consonant after a short vowel doubles
  * when `isFinalSyllableStressed` (beginning, but visiting). A final l has both spellings
- * (travelled, traveled).
+ * (travelled, traveled, fuelled, fueled).
  */
 export function addSuffix(
   word: string,
@@ -49,14 +56,14 @@ export function addSuffix(
 ): string[] {
   const rule = SPELLING_RULES[suffix].find(({ ending }) => ending.test(word))!;
   const spellings = rule.replacements.map((replacement) => word.replace(rule.ending, replacement));
-  if (suffix === "s" || !SHORT_FINAL_SYLLABLE_PATTERN.test(word)) {
+  if (suffix === "s") {
     return spellings;
   }
   const doubledSpelling = word + word.at(-1) + suffix;
-  if (isFinalSyllableStressed) {
+  if (isFinalSyllableStressed && SHORT_FINAL_SYLLABLE_PATTERN.test(word)) {
     return [doubledSpelling];
   }
-  return word.endsWith("l") ? [...spellings, doubledSpelling] : spellings;
+  return DOUBLED_L_PATTERN.test(word) ? [...spellings, doubledSpelling] : spellings;
 }
 
 /** Returns every spelling that a regular inflection of `word` could have, whatever its stress. */

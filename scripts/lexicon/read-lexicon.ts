@@ -33,6 +33,7 @@ export type Lexicon = {
   irregularVerbs: Located<IrregularVerb>[];
   irregularForms: Located<IrregularFormRow>[];
   englishSpellings: Located<SpellingRow>[];
+  nonstandardSpellings: Located<SpellingRow>[];
   persianSpellings: Located<SpellingRow>[];
   persianVerbs: Located<PersianVerbRow>[];
   clips: Located<ClipRow>[];
@@ -65,6 +66,9 @@ export function readLexicon(dataDirectory: string): Lexicon {
     irregularVerbs: readRows("irregular-verbs.tsv", parseIrregularVerbRow),
     irregularForms: readRows("irregular-forms.tsv", parseIrregularFormRow),
     englishSpellings: readRows("spellings/english.tsv", (columns) =>
+      parseSpellingRow(columns, parseEnglishHeadword)
+    ),
+    nonstandardSpellings: readRows("spellings/english-nonstandard.tsv", (columns) =>
       parseSpellingRow(columns, parseEnglishHeadword)
     ),
     persianSpellings: readRows("spellings/persian.tsv", (columns) =>

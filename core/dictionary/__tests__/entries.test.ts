@@ -60,6 +60,10 @@ test("a stored spelling with other spacing still opens its entry", async () => {
   expect((await load("کتاب\u200Cخانه")).headword).toBe("کتابخانه");
 });
 
+test("a stored nonstandard spelling opens the standard one", async () => {
+  expect((await load("publically")).headword).toBe("publicly");
+});
+
 test("every entry has phonetics and a sense", async () => {
   const incompleteEntries = await database.getAll(`
     SELECT headword FROM entry
