@@ -2,6 +2,7 @@ export type SqlValue = string | number | null;
 
 /** One SQLite connection. Statements use anonymous `?` parameters. */
 export interface SqlDatabase {
+  /** Keeps the prepared statement of each distinct `sql`, so values belong in `parameters`. */
   getAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   run(sql: string, parameters?: SqlValue[]): Promise<void>;
   /** Runs a script of several statements. */

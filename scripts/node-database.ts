@@ -10,12 +10,20 @@ async function callSqlite<Result>(call: () => Result): Promise<Result> {
   }
 }
 
-/** Like expo-sqlite, this prepares each statement on every call, so timings include that cost. */
+/** Like the phone's adapter, this prepares each query once. */
 export function openNodeDatabase(filePath: string, options?: Database.Options): SqlDatabase {
   const database = new Database(filePath, options);
+  const queries = new Map<string, Database.Statement>();
+
+  function prepareQuery(sql: string): Database.Statement {
+    const statement = queries.get(sql) ?? database.prepare(sql);
+    queries.set(sql, statement);
+    return statement;
+  }
+
   return {
     getAll: <Row>(sql: string, parameters: SqlValue[] = []) =>
-      callSqlite(() => database.prepare(sql).all(parameters) as Row[]),
+      callSqlite(() => prepareQuery(sql).all(parameters) as Row[]),
     run: (sql, parameters = []) => callSqlite(() => void database.prepare(sql).run(parameters)),
     execute: (sql) => callSqlite(() => void database.exec(sql)),
     close: () => callSqlite(() => void database.close()),

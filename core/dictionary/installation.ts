@@ -27,7 +27,8 @@ export type DictionaryInstallation = StoreApi<DictionaryState> & {
 async function openReadOnly(storage: DictionaryStorage): Promise<SqlDatabase> {
   const database = await storage.open();
   try {
-    await database.execute("PRAGMA query_only = ON");
+    // The default page cache of 2 MB is smaller than the table that every suggestion reads.
+    await database.execute("PRAGMA query_only = ON; PRAGMA cache_size = -16000");
     // Opening succeeds on any file. The first read is what fails on a truncated one.
     await database.getAll("SELECT id FROM entry LIMIT 1");
     return database;
