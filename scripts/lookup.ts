@@ -2,9 +2,9 @@ import readline from "node:readline";
 import { parseArgs } from "node:util";
 import { loadEntry } from "../core/dictionary/entries";
 import { describeForm } from "../core/dictionary/form-description";
-import { searchWithSuggestions } from "../core/dictionary/search";
+import { searchWithSuggestions, suggestCorrections } from "../core/dictionary/search";
 import { formatPhonetics } from "../core/dictionary/share-text";
-import type { Entry, SearchOutcome } from "../core/dictionary/types";
+import type { Entry, SearchOutcome, WordSummary } from "../core/dictionary/types";
 import type { SqlDatabase } from "../core/sql-database";
 import { openNodeDatabase } from "./node-database";
 import { DATABASE_PATH } from "./paths";
@@ -45,12 +45,13 @@ function formatJson({ query, results, suggestions, durationMs, entry }: Lookup):
   });
 }
 
-function formatText({ results, suggestions, entry }: Lookup): string {
+function formatSuggestions(words: WordSummary[]): string[] {
+  return words.map(({ headword }) => `  Did you mean ${headword}`);
+}
+
+function formatText({ results, suggestions, entry }: Lookup, corrections: WordSummary[]): string {
   if (!entry) {
-    return [
-      "No entry found",
-      ...suggestions.map(({ headword }) => `  Did you mean ${headword}`),
-    ].join("\n");
+    return ["No entry found", ...formatSuggestions(suggestions)].join("\n");
   }
   const verb = entry.irregularVerb;
   const otherMatches = results
@@ -73,6 +74,7 @@ function formatText({ results, suggestions, entry }: Lookup): string {
       : []),
     ...entry.examples.flatMap(({ en, fa }) => [`  > ${en}`, `    ${fa}`]),
     ...(otherMatches.length > 0 ? [`Also: ${otherMatches.join(", ")}`] : []),
+    ...formatSuggestions(corrections),
   ].join("\n");
 }
 
@@ -93,6 +95,10 @@ runCommand(async () => {
       : readline.createInterface({ input: process.stdin, crlfDelay: Infinity });
   for await (const query of queries) {
     const lookup = await lookUp(database, query);
-    console.log(values.json ? formatJson(lookup) : formatText(lookup));
+    console.log(
+      values.json
+        ? formatJson(lookup)
+        : formatText(lookup, await suggestCorrections(database, query, lookup.results))
+    );
   }
 });

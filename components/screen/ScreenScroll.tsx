@@ -45,9 +45,16 @@ type ListProps<Item> = {
   renderItem(item: Item, index: number): ReactElement;
   /** The list returns to its top when this changes. */
   query?: string;
+  footer?: ReactElement;
 };
 
-export function ScreenList<Item>({ items, getKey, renderItem, query }: ListProps<Item>): ReactNode {
+export function ScreenList<Item>({
+  items,
+  getKey,
+  renderItem,
+  query,
+  footer,
+}: ListProps<Item>): ReactNode {
   const listRef = useRef<LegendListRef>(null);
 
   useEffect(() => {
@@ -64,6 +71,7 @@ export function ScreenList<Item>({ items, getKey, renderItem, query }: ListProps
       extraData={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
+      ListFooterComponent={footer}
       renderScrollComponent={renderScrollView}
       estimatedItemSize={ROW_HEIGHT}
       drawDistance={2 * ROW_HEIGHT}

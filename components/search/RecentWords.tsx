@@ -4,7 +4,6 @@ import { STRINGS } from "../../constants/strings";
 import { useUserData } from "../../contexts/UserDataContext";
 import { useIsShakeEnabled } from "../../hooks/useShake";
 import { Message } from "../message/Message";
-import { ScreenScroll } from "../screen/ScreenScroll";
 import { WordCard } from "../word-row/WordCard";
 
 const RECENT_WORD_COUNT = 10;
@@ -12,20 +11,19 @@ const RECENT_WORD_COUNT = 10;
 export function RecentWords(): ReactNode {
   const history = useUserData((data) => data.history);
   const isShakeEnabled = useIsShakeEnabled();
+  if (history.length === 0) {
+    return (
+      <Message
+        icon="translate"
+        title={STRINGS.search.prompt}
+        hint={isShakeEnabled ? STRINGS.search.shakeHint : undefined}
+      />
+    );
+  }
   return (
-    <ScreenScroll>
-      {history.length === 0 ? (
-        <Message
-          icon="translate"
-          title={STRINGS.search.prompt}
-          hint={isShakeEnabled ? STRINGS.search.shakeHint : undefined}
-        />
-      ) : (
-        <View style={styles.recent}>
-          <WordCard label={STRINGS.search.recent} words={history.slice(0, RECENT_WORD_COUNT)} />
-        </View>
-      )}
-    </ScreenScroll>
+    <View style={styles.recent}>
+      <WordCard label={STRINGS.search.recent} words={history.slice(0, RECENT_WORD_COUNT)} />
+    </View>
   );
 }
 

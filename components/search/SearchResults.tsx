@@ -1,17 +1,16 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { CARD_RADIUS, GUTTER } from "../../constants/spacing";
-import { STRINGS } from "../../constants/strings";
 import { describeForm } from "../../core/dictionary/form-description";
 import { findWholeWordMatch } from "../../core/dictionary/search";
 import type { SearchResult } from "../../core/dictionary/types";
 import { createStyleHook } from "../../hooks/useColors";
 import type { FinishedSearch } from "../../hooks/useSearch";
 import { CardSegment } from "../card/Card";
-import { Message } from "../message/Message";
-import { ScreenList, ScreenScroll } from "../screen/ScreenScroll";
-import { WordCard } from "../word-row/WordCard";
+import { ScreenList } from "../screen/ScreenScroll";
 import { WordRow } from "../word-row/WordRow";
+import { RecentWords } from "./RecentWords";
+import { ResultsFooter } from "./ResultsFooter";
 
 /** A Persian lemma is left out of the description, which is set in the English font. */
 function describeMatch(result: SearchResult): string | undefined {
@@ -24,39 +23,21 @@ function describeMatch(result: SearchResult): string | undefined {
   );
 }
 
-/** Memoised, because typing renders the screen before there are new results to draw. */
+/**
+ * Memoised, because typing renders the screen before there are new results to draw. The list stays
+ * mounted without results, so that the first keystroke does not wait for it.
+ */
 export const SearchResults = memo(function SearchResults({
-  search: { query, outcome },
+  search,
 }: {
-  search: FinishedSearch;
+  search: FinishedSearch | null;
 }): ReactNode {
   const styles = useStyles();
-  if (!outcome) {
-    return (
-      <ScreenScroll>
-        <Message icon="error" title={STRINGS.search.failed} hint={STRINGS.search.failedHint} />
-      </ScreenScroll>
-    );
-  }
-
-  const { results, suggestions } = outcome;
-  if (results.length === 0) {
-    return (
-      <ScreenScroll>
-        <Message
-          icon="noMatch"
-          title={STRINGS.search.noMatch}
-          hint={suggestions.length === 0 ? STRINGS.search.noMatchHint : undefined}
-        />
-        {suggestions.length > 0 && (
-          <WordCard label={STRINGS.search.suggestions} words={suggestions} />
-        )}
-      </ScreenScroll>
-    );
-  }
+  const results = search?.outcome?.results ?? [];
 
   // Inflected matches are listed last, yet "books" nearly always means "book".
-  const pinnedResult = results[0].matchType === "prefix" ? findWholeWordMatch(results) : undefined;
+  const pinnedResult =
+    results.at(0)?.matchType === "prefix" ? findWholeWordMatch(results) : undefined;
   return (
     <>
       {pinnedResult && (
@@ -66,12 +47,17 @@ export const SearchResults = memo(function SearchResults({
       )}
       <ScreenList
         items={results}
-        query={query}
+        query={search?.query}
+        footer={search ? <ResultsFooter search={search} /> : <RecentWords />}
         // Keyed by position, each row is updated in place and none is moved.
         getKey={(_result, index) => String(index)}
         renderItem={(result, index) => (
           <CardSegment index={index} count={results.length}>
-            <WordRow word={result} detail={describeMatch(result)} typedPrefix={query.trim()} />
+            <WordRow
+              word={result}
+              detail={describeMatch(result)}
+              typedPrefix={search?.query.trim()}
+            />
           </CardSegment>
         )}
       />

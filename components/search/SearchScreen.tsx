@@ -5,7 +5,6 @@ import { useSearchFocus } from "../../hooks/useSearchFocus";
 import { Screen } from "../screen/Screen";
 import { QueryField } from "../text-field/QueryField";
 import { NewSearchHighlight } from "./NewSearchHighlight";
-import { RecentWords } from "./RecentWords";
 import { SearchHeader } from "./SearchHeader";
 import { SearchResults } from "./SearchResults";
 
@@ -27,7 +26,7 @@ export function SearchScreen(): ReactNode {
       >
         <NewSearchHighlight />
       </QueryField>
-      {finishedSearch ? <SearchResults search={finishedSearch} /> : <RecentWords />}
+      <SearchResults search={finishedSearch} />
     </Screen>
   );
 }

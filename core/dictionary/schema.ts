@@ -102,4 +102,7 @@ export const DICTIONARY_SCHEMA = `
 /** The columns of a `WordSummary`, for a statement that joins `entry` and `sense`. */
 export const SUMMARY_COLUMNS = "entry.lang, entry.headword, sense.pos, sense.gloss";
 
+/** Every key that starts with `prefix` sorts before `prefix + LAST_CODE_POINT`. */
+export const LAST_CODE_POINT = "\u{10FFFF}";
+
 export const JOIN_FIRST_SENSE = `CROSS JOIN sense ON sense.entry_id = entry.id AND sense."order" = 1`;

@@ -1,16 +1,17 @@
 import type { SqlDatabase } from "../sql-database";
 import { findInflectedMatches } from "./inflection";
 import { cleanText, normalizeKey, splitWords, trimPunctuation } from "./normalization";
-import { JOIN_FIRST_SENSE, SUMMARY_COLUMNS } from "./schema";
+import { JOIN_FIRST_SENSE, LAST_CODE_POINT, SUMMARY_COLUMNS } from "./schema";
 import { suggestWords } from "./suggestions";
-import type { SearchOutcome, SearchResult } from "./types";
+import type { SearchOutcome, SearchResult, WordSummary } from "./types";
 import { removeDuplicateWords } from "./word";
 
 export const DEBOUNCE_MS = 80;
 export const MAXIMUM_RESULT_COUNT = 50;
 const MAXIMUM_QUERY_LENGTH = 100;
 const MAXIMUM_INFLECTED_COUNT = 5;
-const LAST_CODE_POINT = "\u{10FFFF}";
+/** Below more results than this, the keyboard would cover the corrections. */
+const MAXIMUM_CORRECTED_RESULT_COUNT = 4;
 
 const HEADWORD_SQL = `
   SELECT ${SUMMARY_COLUMNS}, hit.matchType
@@ -49,9 +50,10 @@ function sortByTypedSpelling(matches: SearchResult[], text: string): SearchResul
 }
 
 /** False when the match relies on a word break that was not typed: "takes" and "take sides". */
-function startsAsTyped({ headword }: SearchResult, typedWords: string[]): boolean {
-  const headwordStart = splitWords(headword).slice(0, typedWords.length).join("");
-  return cleanText(headwordStart).toLowerCase().startsWith(typedWords.join(""));
+function startsAsTyped({ headword }: SearchResult, query: string): boolean {
+  const typedWordCount = splitWords(trimPunctuation(cleanText(query))).length;
+  const headwordStart = splitWords(headword).slice(0, typedWordCount).join("");
+  return normalizeKey(headwordStart).startsWith(normalizeKey(query));
 }
 
 /** Returns exact matches, then prefix matches by frequency, then inflected matches. */
@@ -76,10 +78,9 @@ export async function searchEntries(database: SqlDatabase, query: string): Promi
 
   const exactMatches = sortByTypedSpelling(selectMatches("exact"), text);
   const inflectedMatches = selectMatches("inflected").slice(0, MAXIMUM_INFLECTED_COUNT);
-  const typedWords = splitWords(trimPunctuation(text).toLowerCase());
   const isOnlyInflected = exactMatches.length === 0 && inflectedMatches.length > 0;
   const prefixMatches = selectMatches("prefix")
-    .filter((match) => !isOnlyInflected || startsAsTyped(match, typedWords))
+    .filter((match) => !isOnlyInflected || startsAsTyped(match, text))
     .slice(0, MAXIMUM_RESULT_COUNT - exactMatches.length - inflectedMatches.length);
 
   return [...exactMatches, ...prefixMatches, ...inflectedMatches];
@@ -90,12 +91,33 @@ export function findWholeWordMatch(results: SearchResult[]): SearchResult | unde
   return results.find(({ matchType }) => matchType !== "prefix");
 }
 
-/** Searches for `query`, and offers suggestions only when nothing matches. */
+/** "actualy" starts "actual yield" by accident. Persian compounds are often typed without a break. */
+function isAccidentalMatch(result: SearchResult, query: string): boolean {
+  return result.matchType === "prefix" && result.lang === "en" && !startsAsTyped(result, query);
+}
+
+/** Searches for `query`. Suggestions replace the results when those are none, or all accidental. */
 export async function searchWithSuggestions(
   database: SqlDatabase,
   query: string
 ): Promise<SearchOutcome> {
   const results = await searchEntries(database, query);
-  const needsSuggestions = results.length === 0 && query.length <= MAXIMUM_QUERY_LENGTH;
-  return { results, suggestions: needsSuggestions ? await suggestWords(database, query) : [] };
+  const needsSuggestions =
+    query.length <= MAXIMUM_QUERY_LENGTH &&
+    results.every((result) => isAccidentalMatch(result, query));
+  const suggestions = needsSuggestions ? await suggestWords(database, query) : [];
+  return { results: suggestions.length > 0 ? [] : results, suggestions };
+}
+
+/** Lists what a query that only starts a few longer words probably meant: "the" for "teh". */
+export async function suggestCorrections(
+  database: SqlDatabase,
+  query: string,
+  results: SearchResult[]
+): Promise<WordSummary[]> {
+  const needsCorrections =
+    results.length <= MAXIMUM_CORRECTED_RESULT_COUNT &&
+    findWholeWordMatch(results) === undefined &&
+    results.some((result) => !isAccidentalMatch(result, query));
+  return needsCorrections ? suggestWords(database, query) : [];
 }

@@ -41,6 +41,7 @@ async function tourSearch(app: App, visit: Visit): Promise<void> {
     ["search-english", "app", "appear"],
     ["search-persian", "کتاب", "کتابخانه"],
     ["search-inflected", "books", "plural of book"],
+    ["search-correction", "carefull", "Did you mean"],
     ["search-suggestions", "recieve", "receive"],
     ["search-no-match", "zzqxzzqx", "Check the spelling, or try a single word."],
   ]) {

@@ -14,6 +14,7 @@ import {
   viewWords,
 } from "../../../dev/testing/render-app";
 import { DEBOUNCE_MS } from "../../../core/dictionary/search";
+import { CORRECTION_DELAY_MS } from "../../../hooks/useCorrections";
 
 /** Calls `intercept` before each statement whose first parameter is `key`. */
 function interceptQueries(key, intercept) {
@@ -46,6 +47,8 @@ test("acceptance check 1: offline, apple is listed first and opens with IPA and 
 test("acceptance check 2: the Arabic yeh finds the same right-aligned results", async () => {
   await renderApp();
   await typeText("سیب");
+  // The rows below the screen's edge are drawn one frame later.
+  await advanceTime();
   const expectedLabels = listRowLabels();
 
   await typeText("س\u064Aب");
@@ -134,6 +137,24 @@ test("return opens the pinned match", async () => {
   await renderApp();
   await openWord("books");
   expect(screen.getByRole("heading", { name: "book" })).toBeOnTheScreen();
+});
+
+test("a correction follows the prefix matches once typing pauses", async () => {
+  await renderApp();
+  await typeText("carefull");
+  expect(screen.queryByText("Did you mean")).toBeNull();
+
+  await advanceTime(CORRECTION_DELAY_MS);
+
+  expect(listRowHeadwords()).toEqual(["carefully", "careful"]);
+});
+
+test("a correction leaves with the results that it followed", async () => {
+  await renderApp();
+  await typeText("carefull");
+  await advanceTime(CORRECTION_DELAY_MS);
+  await typeText("carefully");
+  expect(listRowHeadwords()).toEqual(["carefully"]);
 });
 
 test("going back keeps the query and its results", async () => {

@@ -3,7 +3,7 @@ import { openBuiltDictionary } from "../../../dev/testing/node-storage";
 import { listHeadwords } from "../../../dev/testing/words";
 import { countEdits } from "../edit-distance";
 import { normalizeKey } from "../normalization";
-import { searchEntries, searchWithSuggestions } from "../search";
+import { searchEntries, searchWithSuggestions, suggestCorrections } from "../search";
 import { suggestWords } from "../suggestions";
 
 const database = openBuiltDictionary();
@@ -16,6 +16,11 @@ async function listMatches(query, matchTypes = ["exact", "prefix", "inflected"])
 
 async function listSuggestions(query) {
   return listHeadwords((await searchWithSuggestions(database, query)).suggestions);
+}
+
+async function listCorrections(query, searchedDatabase = database) {
+  const { results } = await searchWithSuggestions(searchedDatabase, query);
+  return listHeadwords(await suggestCorrections(searchedDatabase, query, results));
 }
 
 describe("exact matches", () => {
@@ -52,6 +57,9 @@ describe("exact matches", () => {
     ["polish", "polish"],
     ["colour", "colour"],
     ["went", "went"],
+    ["publically", "publicly"],
+    ["b/c", "b/c"],
+    ["asap", "ASAP"],
   ])("%j lists %s first", async (query, expectedHeadword) => {
     expect((await searchEntries(database, query))[0]).toMatchObject({
       headword: expectedHeadword,
@@ -118,6 +126,13 @@ describe("inflected matches", () => {
     ["ice creams", "ice cream"],
     ["to wander", "wander"],
     ["kidnapped", "kidnap"],
+    ["zigzagging", "zigzag"],
+    ["fuelled", "fuel"],
+    ["debuted", "debut"],
+    ["bingeing", "binge"],
+    ["lied", "lie"],
+    ["loveliest", "lovely"],
+    ["lovin’", "love"],
     ["sooooo", "so"],
     ["خیلیییی", "خیلی"],
     ["گل\u200Cها", "گل"],
@@ -150,6 +165,9 @@ describe("inflected matches", () => {
     ["corner", "corn"],
     ["beautifuler", "beautiful"],
     ["rivered", "river"],
+    ["thier", "thy"],
+    ["basin", "base"],
+    ["debutted", "debut"],
     ["کتابتر", "کتاب"],
     ["دختر", "دخ"],
     ["می‌کتابم", "کتاب"],
@@ -165,6 +183,8 @@ describe("suggestions", () => {
     ["definately", "definitely"],
     ["stoped", "stop"],
     ["gaurentee", "guarantee"],
+    ["teached", "teach"],
+    ["electricty", "electricity"],
     ["حاظر", "حاضر"],
     ["hkshk", "انسان"],
     [";jhf", "کتاب"],
@@ -180,6 +200,19 @@ describe("suggestions", () => {
 
   test("a query with results has no suggestions", async () => {
     expect(await listSuggestions("river")).toEqual([]);
+  });
+
+  test("a phrase that is being typed without its space is still listed", async () => {
+    const { results } = await searchWithSuggestions(database, "icecre");
+    expect(results[0].headword).toBe("ice cream");
+  });
+
+  test("a regular ending on an irregular verb suggests its real past", async () => {
+    expect(await listSuggestions("teached")).toContain("taught");
+  });
+
+  test("letters on punctuation keys are not dropped from a wrong-layout query", async () => {
+    expect(await listSuggestions("چزشف")).not.toContain("cat");
   });
 
   test("there are at most five", async () => {
@@ -208,6 +241,35 @@ describe("suggestions", () => {
     await searchWithSuggestions({ getAll }, "“recieve”");
     expect(getAll.mock.calls.length).toBeLessThanOrEqual(3);
   });
+});
+
+describe("corrections below prefix matches", () => {
+  test.each([
+    ["teh", "the"],
+    ["carefull", "careful"],
+    ["diaster", "disaster"],
+    ["salam", "سلام"],
+  ])("%s offers %s first", async (query, expectedHeadword) => {
+    expect((await listCorrections(query))[0]).toBe(expectedHeadword);
+  });
+
+  test.each([
+    ["the start of a likelier word", "umbrel"],
+    ["a headword", "wassail"],
+    ["an inflected form", "wandered"],
+    ["the start of many words", "grat"],
+  ])("%s gets none", async (_kind, query) => {
+    expect(await listCorrections(query)).toEqual([]);
+  });
+
+  test.each(["carefull", "lookaf", "recieve"])(
+    "%s runs at most three statements in all",
+    async (query) => {
+      const getAll = jest.fn(database.getAll);
+      await listCorrections(query, { getAll });
+      expect(getAll.mock.calls.length).toBeLessThanOrEqual(3);
+    }
+  );
 });
 
 describe("properties", () => {
