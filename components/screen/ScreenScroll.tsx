@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import {
   Keyboard,
   ScrollView,
@@ -56,6 +56,7 @@ export function ScreenList<Item>({
   footer,
 }: ListProps<Item>): ReactNode {
   const listRef = useRef<LegendListRef>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useEffect(() => {
     if ((listRef.current?.getState().scroll ?? 0) > 0) {
@@ -74,7 +75,9 @@ export function ScreenList<Item>({
       ListFooterComponent={footer}
       renderScrollComponent={renderScrollView}
       estimatedItemSize={ROW_HEIGHT}
-      drawDistance={2 * ROW_HEIGHT}
+      // Each keystroke redraws every mounted row, so rows off the screen wait for a scroll.
+      drawDistance={isScrolled ? 4 * ROW_HEIGHT : 0}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       showImmediately
       recycleItems
       style={styles.scroll}

@@ -1,11 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { CARD_RADIUS, GUTTER } from "../../constants/spacing";
 import { describeForm } from "../../core/dictionary/form-description";
 import { findWholeWordMatch } from "../../core/dictionary/search";
 import type { SearchResult } from "../../core/dictionary/types";
 import { createStyleHook } from "../../hooks/useColors";
-import type { FinishedSearch } from "../../hooks/useSearch";
+import { useResultAnnouncement } from "../../hooks/useResultAnnouncement";
+import type { SearchStore } from "../../hooks/useSearch";
 import { CardSegment } from "../card/Card";
 import { ScreenList } from "../screen/ScreenScroll";
 import { WordRow } from "../word-row/WordRow";
@@ -28,11 +30,13 @@ function describeMatch(result: SearchResult): string | undefined {
  * mounted without results, so that the first keystroke does not wait for it.
  */
 export const SearchResults = memo(function SearchResults({
-  search,
+  searchStore,
 }: {
-  search: FinishedSearch | null;
+  searchStore: SearchStore;
 }): ReactNode {
   const styles = useStyles();
+  const search = useStore(searchStore);
+  useResultAnnouncement(search?.outcome);
   const results = search?.outcome?.results ?? [];
 
   // Inflected matches are listed last, yet "books" nearly always means "book".

@@ -9,7 +9,7 @@ import { SearchHeader } from "./SearchHeader";
 import { SearchResults } from "./SearchResults";
 
 export function SearchScreen(): ReactNode {
-  const { query, finishedSearch, changeQuery, openTopMatch } = useSearch();
+  const { query, searchStore, changeQuery, openTopMatch } = useSearch();
   const fieldRef = useSearchFocus();
   return (
     <Screen>
@@ -26,7 +26,7 @@ export function SearchScreen(): ReactNode {
       >
         <NewSearchHighlight />
       </QueryField>
-      <SearchResults search={finishedSearch} />
+      <SearchResults searchStore={searchStore} />
     </Screen>
   );
 }

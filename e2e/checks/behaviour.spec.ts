@@ -10,6 +10,13 @@ async function scrollResults(app) {
   return (await app.listHeadwords())[5];
 }
 
+test("scrolling reaches the last of 50 results", async ({ app }) => {
+  await app.searchField.fill("is");
+  await app.getRows().first().hover();
+  await app.page.mouse.wheel(0, 5000);
+  await expect(app.getRow("be")).toBeInViewport();
+});
+
 test("going back keeps the query and the scroll position", async ({ app }) => {
   const row = app.getRow(await scrollResults(app));
   const expectedBox = await row.boundingBox();
