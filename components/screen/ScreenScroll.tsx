@@ -45,6 +45,7 @@ type ListProps<Item> = {
   renderItem(item: Item, index: number): ReactElement;
   /** The list returns to its top when this changes. */
   query?: string;
+  /** Follows the items, or takes their place when there are none. */
   footer?: ReactElement;
 };
 
@@ -72,7 +73,9 @@ export function ScreenList<Item>({
       extraData={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
-      ListFooterComponent={footer}
+      // LegendList leaves a gap above the footer of a list that has been emptied.
+      ListEmptyComponent={footer}
+      ListFooterComponent={items.length > 0 ? footer : undefined}
       renderScrollComponent={renderScrollView}
       estimatedItemSize={ROW_HEIGHT}
       // Each keystroke redraws every mounted row, so rows off the screen wait for a scroll.

@@ -32,6 +32,15 @@ test("a new query returns the list to its top", async ({ app }) => {
   await expect(app.getRow("pro")).toBeInViewport();
 });
 
+test("no match is shown at the same position after a scrolled list", async ({ app }) => {
+  const message = app.getText("No entry found");
+  await app.searchField.fill("zzqxzzqx");
+  const expectedBox = await message.boundingBox();
+  await scrollResults(app);
+  await app.searchField.fill("zzqxzzqx");
+  await expect.poll(() => message.boundingBox()).toEqual(expectedBox);
+});
+
 test("a short swipe neither deletes nor opens its row, and a long one deletes it", async ({
   app,
 }) => {

@@ -34,16 +34,18 @@ export function compileEntries(sourceLexicon: Lexicon): DraftEntry[] {
     })),
   };
 
+  const corpus = loadEnglishCorpus();
   const inflect = createInflector(lexicon);
   const englishEntries = addEnglishFrequencies(
     createEnglishEntries(lexicon, inflect),
     lexicon.coreHeadwords,
-    loadEnglishCorpus()
+    corpus
   );
   const spellingEntries = createSpellingEntries(englishEntries, lexicon, inflect);
   const allEnglishEntries = addIrregularFormEntries(
     [...addNonstandardSpellings(englishEntries, lexicon), ...spellingEntries],
-    lexicon
+    lexicon,
+    corpus
   );
   return [
     ...sortByFrequency(addRegularFormSenses(allEnglishEntries, lexicon.coreHeadwords)),

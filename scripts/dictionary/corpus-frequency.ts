@@ -6,6 +6,9 @@ import { normalizeKey } from "../../core/dictionary/normalization";
 const SUBTITLE_CORPUS_MILLIONS = 51;
 /** Keeps the geometric mean above zero for a word that one list lacks. */
 const SMOOTHING = 0.02;
+/** Both lists split "don't" and "we're" at the apostrophe, so their counts for these are useless. */
+const CONTRACTION_PARTS = new Set(["don", "haven", "re", "em"]);
+const CONTRACTION_PART_FREQUENCY = 3;
 
 /** Zipf–Mandelbrot estimate of uses per million, with the steeper tail of rare words. */
 function estimateFrequency(index: number): number {
@@ -15,7 +18,8 @@ function estimateFrequency(index: number): number {
 export type EnglishCorpus = {
   /** Uses per million of one lower-case word form, in speech and writing blended. */
   getFrequency(word: string): number;
-  isUsuallyCapitalized(word: string): boolean;
+  /** True when the word is usually written in the other case: "Apple", "london". */
+  hasUnusualCase(spelling: string): boolean;
 };
 
 export function loadEnglishCorpus(): EnglishCorpus {
@@ -25,13 +29,19 @@ export function loadEnglishCorpus(): EnglishCorpus {
   const spokenRows = new Map(subtitleCounts.map((row) => [row.word.toLowerCase(), row]));
   return {
     getFrequency(word) {
+      if (CONTRACTION_PARTS.has(word)) {
+        return CONTRACTION_PART_FREQUENCY;
+      }
       const spoken = (spokenRows.get(word)?.count ?? 0) / SUBTITLE_CORPUS_MILLIONS;
       const written = writtenFrequencies.get(word) ?? 0;
       // The geometric mean dominates, so jargon of one corpus ("wikipedia", "gonna") stays low.
       const geometricMean = Math.sqrt((spoken + SMOOTHING) * (written + SMOOTHING)) - SMOOTHING;
       return 0.8 * geometricMean + 0.1 * (spoken + written);
     },
-    isUsuallyCapitalized: (word) => /^[A-Z]/.test(spokenRows.get(word)?.word ?? ""),
+    hasUnusualCase(spelling) {
+      const usualSpelling = spokenRows.get(spelling.toLowerCase())?.word ?? spelling;
+      return /[A-Z]/.test(usualSpelling) !== /[A-Z]/.test(spelling);
+    },
   };
 }
 

@@ -5,6 +5,7 @@ import { groupBy, uniqueBy } from "../collections";
 import { listIrregularForms } from "../lexicon/irregular-forms";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { IrregularFormRow } from "../lexicon/rows";
+import type { EnglishCorpus } from "./corpus-frequency";
 import type { DraftEntry, WordForm } from "./draft-entry";
 import { selectIrregularSenseIndex, type Inflector } from "./english-forms";
 
@@ -97,7 +98,11 @@ export function addRegularFormSenses(
  * Makes each irregular form lead straight to the meaning of its lemma: "went" becomes an entry, and
  * the entry "fell" gains the sense "past of fall".
  */
-export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon): DraftEntry[] {
+export function addIrregularFormEntries(
+  entries: DraftEntry[],
+  lexicon: Lexicon,
+  corpus: EnglishCorpus
+): DraftEntry[] {
   const entriesByHeadword = new Map(entries.map((entry) => [entry.headword, entry]));
   const pronunciations = groupBy(lexicon.pronunciations, ({ headword }) => headword);
   const lemmaEntries = new Map(entriesByHeadword);
@@ -148,7 +153,10 @@ export function addIrregularFormEntries(entries: DraftEntry[], lexicon: Lexicon)
       ),
       forms: [],
       irregularVerb: isVerbForm ? lemmaEntry.irregularVerb : null,
-      frequency: lemmaEntry.frequency * CROSS_REFERENCE_WEIGHT * CROSS_REFERENCE_WEIGHT,
+      frequency: Math.min(
+        corpus.getFrequency(form),
+        lemmaEntry.frequency * CROSS_REFERENCE_WEIGHT * CROSS_REFERENCE_WEIGHT
+      ),
       isCrossReference: true,
     });
   }

@@ -10,6 +10,8 @@ const PROPER_NAME_WEIGHT = 0.2;
 const OFFENSIVE_WEIGHT = 0.1;
 /** The corpora count single words, so a phrase gets this share of its rarest word's root. */
 const PHRASE_WEIGHT = 0.02;
+/** The corpora ignore case, so "IN" and "HI" would otherwise share the uses of "in" and "hi". */
+const HOMOGRAPH_ABBREVIATION_FREQUENCY = 0.5;
 const CORE_MINIMUM_FREQUENCY = 12;
 
 /** Returns `entries` with a frequency for each lemma, summed over its inflections. */
@@ -35,7 +37,15 @@ export function addEnglishFrequencies(
       ownFrequency * (isCore ? 10 : 3)
     );
     const ownShare = coreFormKeys.has(key) ? HOMOGRAPH_SHARE[isCore ? "core" : "other"] : 1;
-    return (ownFrequency * ownShare + formFrequency) * (isCore ? 1 : weighCase(headword));
+    const frequency = ownFrequency * ownShare + formFrequency;
+    if (isCore) {
+      return frequency;
+    }
+    const isHomographAbbreviation = headword === headword.toUpperCase() && headwords.has(word);
+    return Math.min(
+      frequency * weighCase(headword),
+      isHomographAbbreviation ? HOMOGRAPH_ABBREVIATION_FREQUENCY : Infinity
+    );
   }
 
   function weighCase(headword: string): number {
@@ -44,7 +54,7 @@ export function addEnglishFrequencies(
     if (isCapitalized && coreHeadwords.has(word)) {
       return CASE_MISMATCH_SHARE * CASE_MISMATCH_SHARE;
     }
-    const caseShare = isCapitalized === corpus.isUsuallyCapitalized(word) ? 1 : CASE_MISMATCH_SHARE;
+    const caseShare = corpus.hasUnusualCase(headword) ? CASE_MISMATCH_SHARE : 1;
     return caseShare * (isCapitalized ? PROPER_NAME_WEIGHT : 1);
   }
 

@@ -89,6 +89,14 @@ describe("order", () => {
     }
   );
 
+  test.each([
+    ["do", "don"],
+    ["h", "HI"],
+    ["of", "oftener"],
+  ])("the first rows for %s do not hold the rare %s", async (prefix, headword) => {
+    expect((await listMatches(prefix)).slice(0, 12)).not.toContain(headword);
+  });
+
   test("a full list of 50 still ends with the inflected match", async () => {
     const results = await searchEntries(database, "is");
     expect(results).toHaveLength(50);
