@@ -42,6 +42,11 @@ export const DATA_CREDITS: Credit[] = [
     url: "https://github.com/espeak-ng/espeak-ng",
   },
   {
+    name: "cspell English dictionary",
+    detail: "Headword candidates · MIT",
+    url: "https://www.npmjs.com/package/@cspell/dict-en_us",
+  },
+  {
     name: "cspell Persian dictionary",
     detail: "Spelling checks · Apache 2.0",
     url: "https://www.npmjs.com/package/@cspell/dict-fa-ir",

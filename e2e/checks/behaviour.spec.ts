@@ -4,7 +4,7 @@ test.beforeEach(({ app }) => app.start());
 
 async function scrollResults(app) {
   await app.searchField.fill("con");
-  await app.getRows().first().hover();
+  await app.getRow("con").hover();
   await app.page.mouse.wheel(0, 900);
   await expect.poll(async () => (await app.listHeadwords())[0]).not.toBe("con");
   return (await app.listHeadwords())[5];
@@ -83,4 +83,12 @@ test("a second tab says that the app is already open", async ({ app }) => {
   await expect(secondPage.getByText("Daricheh is open in another tab")).toBeVisible({
     timeout: 60_000,
   });
+});
+
+test("clearing a scrolled list shows the recent words from their top", async ({ app }) => {
+  await app.page.setViewportSize({ width: 390, height: 508 });
+  await app.viewWords("one two three four five six seven eight".split(" "));
+  await scrollResults(app);
+  await app.getButton("Clear text").click();
+  await expect(app.getRow("eight")).toBeInViewport({ ratio: 1 });
 });
