@@ -12,7 +12,7 @@ export async function runWithTimeout<Result>(
   }
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const abortion = new Promise<never>((_, reject) =>
+  const abortRejection = new Promise<never>((_, reject) =>
     controller.signal.addEventListener("abort", () =>
       reject(new Error(`The task was cancelled or exceeded ${timeoutMs} ms`))
     )
@@ -20,7 +20,7 @@ export async function runWithTimeout<Result>(
   const timer = setTimeout(abort, timeoutMs);
   parentSignal.addEventListener("abort", abort);
   try {
-    return await Promise.race([task(controller.signal), abortion]);
+    return await Promise.race([task(controller.signal), abortRejection]);
   } finally {
     clearTimeout(timer);
     parentSignal.removeEventListener("abort", abort);

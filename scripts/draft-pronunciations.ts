@@ -1,4 +1,4 @@
-import { uniqueBy } from "./collections";
+import { uniqueBy } from "../core/collections";
 import { listIrregularForms } from "./lexicon/irregular-forms";
 import { readLexicon } from "./lexicon/read-lexicon";
 import { readTsvLines } from "./lexicon/tsv";

@@ -95,7 +95,7 @@ const TYPING_COSTS: EditCosts = {
 
 const FIRST_LETTER_COST = 0.25;
 
-/** Weighs each edit by how unlikely it is as a slip. An ordinary slip costs about 1. */
+/** Weighs each edit by how unlikely it is as a typing error. An ordinary one costs about 1. */
 export function measureTypingError(typed: string, intended: string): number {
   const changesFirstSound =
     typed[0] !== intended[0] && !shareGroup(PERSIAN_HOMOPHONES, typed[0], intended[0]);

@@ -7,7 +7,7 @@ export function createStemKey(preverb: string, stem: string, type: StemType): st
   return preverb + STEM_SEPARATORS[type] + stem;
 }
 
-function combine(heads: string[], tails: string[]): string[] {
+function combineAffixes(heads: string[], tails: string[]): string[] {
   return heads.flatMap((head) => tails.map((tail) => head + tail));
 }
 
@@ -25,18 +25,18 @@ const AUXILIARIES = [
   "ایم",
   "اید",
   "اند",
-  ...combine(["بود", "شد", "نشد", "میشد"], PAST_ENDINGS),
-  ...combine(["باش", "شو", "میشو", "نمیشو"], PRESENT_ENDINGS),
-  ...combine(["شده"], ["", "است", "اند", "بود"]),
+  ...combineAffixes(["بود", "شد", "نشد", "میشد"], PAST_ENDINGS),
+  ...combineAffixes(["باش", "شو", "میشو", "نمیشو"], PRESENT_ENDINGS),
+  ...combineAffixes(["شده"], ["", "است", "اند", "بود"]),
 ];
 
 const ENDINGS: Record<StemType, string[]> = {
-  present: combine(PRESENT_ENDINGS, OBJECT_CLITICS),
-  spoken: combine(PRESENT_ENDINGS, OBJECT_CLITICS),
-  past: [...combine(PAST_ENDINGS, OBJECT_CLITICS), ...combine(["ه"], AUXILIARIES)],
+  present: combineAffixes(PRESENT_ENDINGS, OBJECT_CLITICS),
+  spoken: combineAffixes(PRESENT_ENDINGS, OBJECT_CLITICS),
+  past: [...combineAffixes(PAST_ENDINGS, OBJECT_CLITICS), ...combineAffixes(["ه"], AUXILIARIES)],
 };
 
-const FUTURE_AUXILIARIES = combine(["خواه", "نخواه"], ["م", "ی", "د", "یم", "ید", "ند"]);
+const FUTURE_AUXILIARIES = combineAffixes(["خواه", "نخواه"], ["م", "ی", "د", "یم", "ید", "ند"]);
 
 /** A spoken stem such as "ر" (میرم) is too short to be recognised without a prefix. */
 const PREFIXES: Record<StemType, string[]> = {

@@ -49,11 +49,12 @@ function sortByTypedSpelling(matches: SearchResult[], text: string): SearchResul
   return [...matches].sort((left, right) => measureDistance(left) - measureDistance(right));
 }
 
-/** False when the match relies on a word break that was not typed: "takes" and "take sides". */
-function startsAsTyped({ headword }: SearchResult, query: string): boolean {
+/** The returned check is false for a match that relies on an untyped word break: "takes", "take sides". */
+function createWordBreakCheck(query: string): (result: SearchResult) => boolean {
+  const key = normalizeKey(query);
   const typedWordCount = splitWords(trimPunctuation(cleanText(query))).length;
-  const headwordStart = splitWords(headword).slice(0, typedWordCount).join("");
-  return normalizeKey(headwordStart).startsWith(normalizeKey(query));
+  return ({ headword }) =>
+    normalizeKey(splitWords(headword).slice(0, typedWordCount).join("")).startsWith(key);
 }
 
 /** Returns exact matches, then prefix matches by frequency, then inflected matches. */
@@ -80,7 +81,7 @@ export async function searchEntries(database: SqlDatabase, query: string): Promi
   const inflectedMatches = selectMatches("inflected").slice(0, MAXIMUM_INFLECTED_COUNT);
   const isOnlyInflected = exactMatches.length === 0 && inflectedMatches.length > 0;
   const prefixMatches = selectMatches("prefix")
-    .filter((match) => !isOnlyInflected || startsAsTyped(match, text))
+    .filter(isOnlyInflected ? createWordBreakCheck(text) : () => true)
     .slice(0, MAXIMUM_RESULT_COUNT - exactMatches.length - inflectedMatches.length);
 
   return [...exactMatches, ...prefixMatches, ...inflectedMatches];
@@ -92,8 +93,11 @@ export function findWholeWordMatch(results: SearchResult[]): SearchResult | unde
 }
 
 /** "actualy" starts "actual yield" by accident. Persian compounds are often typed without a break. */
-function isAccidentalMatch(result: SearchResult, query: string): boolean {
-  return result.matchType === "prefix" && result.lang === "en" && !startsAsTyped(result, query);
+function areAllAccidental(results: SearchResult[], query: string): boolean {
+  const startsAsTyped = createWordBreakCheck(query);
+  return results.every(
+    (result) => result.matchType === "prefix" && result.lang === "en" && !startsAsTyped(result)
+  );
 }
 
 /** Searches for `query`. Suggestions replace the results when those are none, or all accidental. */
@@ -102,9 +106,7 @@ export async function searchWithSuggestions(
   query: string
 ): Promise<SearchOutcome> {
   const results = await searchEntries(database, query);
-  const needsSuggestions =
-    query.length <= MAXIMUM_QUERY_LENGTH &&
-    results.every((result) => isAccidentalMatch(result, query));
+  const needsSuggestions = query.length <= MAXIMUM_QUERY_LENGTH && areAllAccidental(results, query);
   const suggestions = needsSuggestions ? await suggestWords(database, query) : [];
   return { results: suggestions.length > 0 ? [] : results, suggestions };
 }
@@ -116,8 +118,9 @@ export async function suggestCorrections(
   results: SearchResult[]
 ): Promise<WordSummary[]> {
   const needsCorrections =
+    results.length > 0 &&
     results.length <= MAXIMUM_CORRECTED_RESULT_COUNT &&
     findWholeWordMatch(results) === undefined &&
-    results.some((result) => !isAccidentalMatch(result, query));
+    !areAllAccidental(results, query);
   return needsCorrections ? suggestWords(database, query) : [];
 }

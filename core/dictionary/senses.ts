@@ -1,12 +1,13 @@
+import { groupBy } from "../collections";
 import type { Language, PartOfSpeech, Sense } from "./types";
 
 export type SenseGroup = { pos: PartOfSpeech; senses: Sense[] };
 
 /** Groups keep the order of their first sense. */
 export function groupSenses(senses: Sense[]): SenseGroup[] {
-  return [...new Set(senses.map(({ pos }) => pos))].map((pos) => ({
-    pos,
-    senses: senses.filter((sense) => sense.pos === pos),
+  return [...groupBy(senses, ({ pos }) => pos).values()].map((group) => ({
+    pos: group[0].pos,
+    senses: group,
   }));
 }
 

@@ -21,7 +21,7 @@ const MAXIMUM_CANDIDATE_COUNT = 100;
 const COST_PER_RANK_DECADE = 0.22;
 const INFLECTION_COST = 0.05;
 const SOURCE_COSTS = { layout: 0.2, latin: 0.8, completion: 0.8 };
-/** Words above this rank are all so common that their order says nothing about a slip. */
+/** Words above this rank are all so common that their order says nothing about a typing error. */
 const COMMON_RANK = 300;
 
 type CandidateRow = WordSummary & {

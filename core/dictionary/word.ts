@@ -1,3 +1,4 @@
+import { uniqueBy } from "../collections";
 import type { Entry, Language, WordReference, WordSummary } from "./types";
 
 export function getWordId({ lang, headword }: WordReference): string {
@@ -19,11 +20,5 @@ export function summarizeEntry({ lang, headword, senses }: Entry): WordSummary {
 
 /** Keeps the first item for each word. */
 export function removeDuplicateWords<Item extends WordReference>(items: Item[]): Item[] {
-  const seenIds = new Set<string>();
-  return items.filter((item) => {
-    const id = getWordId(item);
-    const isFirst = !seenIds.has(id);
-    seenIds.add(id);
-    return isFirst;
-  });
+  return uniqueBy(items, getWordId);
 }

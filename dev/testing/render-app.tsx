@@ -76,13 +76,13 @@ export async function renderApp({
 }
 
 /** Runs `action` on the fake device, and waits for the app to react. */
-export async function operate(action: () => void): Promise<void> {
+export async function runAction(action: () => void): Promise<void> {
   await act(async () => void action());
   await advanceTime();
 }
 
 export function setConditions(device: FakeDevice, state: Partial<DeviceState>): Promise<void> {
-  return operate(() => device.setState(state));
+  return runAction(() => device.setState(state));
 }
 
 export function getSearchField() {
@@ -90,11 +90,11 @@ export function getSearchField() {
 }
 
 export function typeText(text: string, field = getSearchField()): Promise<void> {
-  return operate(() => fireEvent.changeText(field, text));
+  return runAction(() => fireEvent.changeText(field, text));
 }
 
 export function press(name: string | RegExp, role = "button"): Promise<void> {
-  return operate(() => fireEvent.press(screen.getByRole(role, { name })));
+  return runAction(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export function selectTab(name: string): Promise<void> {
@@ -106,7 +106,7 @@ export function toggleSwitch(name: string): Promise<void> {
 }
 
 export function pressReturn(text: string): Promise<void> {
-  return operate(() => fireEvent(getSearchField(), "submitEditing", { nativeEvent: { text } }));
+  return runAction(() => fireEvent(getSearchField(), "submitEditing", { nativeEvent: { text } }));
 }
 
 export async function openWord(headword: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { compareStrings } from "../collections";
+import { compareStrings } from "../../core/collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import { loadEnglishCorpus } from "./corpus-frequency";
 import {

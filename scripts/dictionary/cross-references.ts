@@ -1,12 +1,12 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
 import type { FormKind, Sense } from "../../core/dictionary/types";
 import { describeForm } from "../../core/dictionary/form-description";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import { listIrregularForms } from "../lexicon/irregular-forms";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { IrregularFormRow } from "../lexicon/rows";
 import type { EnglishCorpus } from "./corpus-frequency";
-import type { DraftEntry, WordForm } from "./draft-entry";
+import { createSpellingForm, type DraftEntry, type WordForm } from "./draft-entry";
 import { selectIrregularSenseIndex, type Inflector } from "./english-forms";
 
 const CROSS_REFERENCE_WEIGHT = 0.3;
@@ -57,8 +57,8 @@ export function createSpellingEntries(
 export function addNonstandardSpellings(entries: DraftEntry[], lexicon: Lexicon): DraftEntry[] {
   const spellingRows = groupBy(lexicon.nonstandardSpellings, ({ standard }) => standard);
   return entries.map((entry) => {
-    const spellings = (spellingRows.get(entry.headword) ?? []).map(
-      ({ variant }): WordForm => ({ key: normalizeKey(variant), kind: "spelling", senseIndex: 0 })
+    const spellings = (spellingRows.get(entry.headword) ?? []).map(({ variant }) =>
+      createSpellingForm(variant)
     );
     return { ...entry, forms: [...entry.forms, ...spellings] };
   });

@@ -1,4 +1,5 @@
 import type { ExampleRow } from "../lexicon/rows";
+import { normalizeKey } from "../../core/dictionary/normalization";
 import type { FormKind, IrregularVerb, Language, Sense } from "../../core/dictionary/types";
 
 export type WordForm = { key: string; kind: FormKind; senseIndex: number };
@@ -21,6 +22,10 @@ export type DraftEntry = {
   isCrossReference: boolean;
   isOffensive: boolean;
 };
+
+export function createSpellingForm(variant: string): WordForm {
+  return { key: normalizeKey(variant), kind: "spelling", senseIndex: 0 };
+}
 
 export function formatNote(parts: string[]): string | null {
   return parts.filter((part) => part !== "").join(" · ") || null;

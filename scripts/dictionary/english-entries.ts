@@ -1,6 +1,6 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
 import type { Sense } from "../../core/dictionary/types";
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { EnglishSenseRow, PronunciationRow } from "../lexicon/rows";
 import { selectPronunciation } from "../lexicon/sense-pronunciation";

@@ -1,6 +1,6 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
 import type { FormKind, PartOfSpeech, Sense } from "../../core/dictionary/types";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import { addSuffix, type SuffixKind } from "../lexicon/english-inflection";
 import { listIrregularForms } from "../lexicon/irregular-forms";
 import type { Lexicon } from "../lexicon/read-lexicon";

@@ -1,5 +1,5 @@
 import { splitEquivalents } from "../../core/dictionary/gloss";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import { USAGE_LABELS } from "../lexicon/columns";
 import type { EnglishSenseRow, PersianSenseRow } from "../lexicon/rows";
 

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import type { DictionaryManifest, RecordingCredit } from "../../core/dictionary/manifest";
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { ClipRow } from "../lexicon/rows";
 import type { DraftEntry } from "./draft-entry";

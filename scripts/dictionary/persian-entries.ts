@@ -1,11 +1,11 @@
 import { normalizeKey } from "../../core/dictionary/normalization";
 import { sum } from "../../core/sum";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import type { PersianSenseRow } from "../lexicon/rows";
 import { getReadingKey } from "../lexicon/transliteration";
 import { loadPersianFrequencies } from "./corpus-frequency";
-import { formatNote, type DraftEntry, type WordForm } from "./draft-entry";
+import { createSpellingForm, formatNote, type DraftEntry, type WordForm } from "./draft-entry";
 import { createExampleFinder } from "./persian-examples";
 import { invertEnglishSenses, selectInvertedSenses } from "./inversion";
 import { createVariantLister } from "./persian-spelling";
@@ -41,9 +41,7 @@ export function createPersianEntries(
     const verbIndex = senses.findIndex(({ pos }) => pos === "verb" || pos === "phrase");
     const stemKeys = verbIndex === -1 ? [] : listStemKeys(headword);
     return [
-      ...listVariants(headword).map(
-        (variant): WordForm => ({ key: normalizeKey(variant), kind: "spelling", senseIndex: 0 })
-      ),
+      ...listVariants(headword).map(createSpellingForm),
       ...stemKeys.map((key): WordForm => ({ key, kind: "other", senseIndex: verbIndex })),
     ];
   }

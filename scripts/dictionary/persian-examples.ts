@@ -2,7 +2,7 @@ import { splitEquivalents } from "../../core/dictionary/gloss";
 import { normalizeKey } from "../../core/dictionary/normalization";
 import { listSuffixBases } from "../../core/dictionary/persian-suffixes";
 import { listStemKeys } from "../../core/dictionary/persian-verbs";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import type { ExampleRow, SenseRow } from "../lexicon/rows";
 import type { WordForm } from "./draft-entry";
 

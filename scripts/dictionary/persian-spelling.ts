@@ -1,7 +1,7 @@
 import { splitGloss } from "../../core/dictionary/gloss";
 import { normalizeKey } from "../../core/dictionary/normalization";
 import type { PartOfSpeech } from "../../core/dictionary/types";
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import type { Lexicon } from "../lexicon/read-lexicon";
 import { getReadingKey } from "../lexicon/transliteration";
 
@@ -28,7 +28,7 @@ function listUsages(lexicon: Lexicon): Usage[] {
 }
 
 /** A verb stays apart from another part of speech that sounds the same. */
-function isSameWord(left: Usage[], right: Usage[]): boolean {
+function haveSameReading(left: Usage[], right: Usage[]): boolean {
   return left.some((usage) =>
     right.some(
       (other) =>
@@ -55,7 +55,7 @@ export function mapPersianSpellings(lexicon: Lexicon): Map<string, string> {
   ).values()) {
     groups.sort((left, right) => right.length - left.length);
     for (const usages of groups) {
-      const [{ spelling }] = groups.find((other) => isSameWord(usages, other))!;
+      const [{ spelling }] = groups.find((other) => haveSameReading(usages, other))!;
       headwords.set(usages[0].spelling, headwords.get(spelling) ?? standardize(spelling));
     }
   }

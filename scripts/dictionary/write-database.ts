@@ -7,7 +7,7 @@ import { createBigramMask, createLetterMask } from "../../core/dictionary/spelli
 import { FORM_KINDS } from "../../core/dictionary/types";
 import type { SqlValue } from "../../core/sql-database";
 import { getClipFileName } from "../audio/clip-files";
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import { addSuffix } from "../lexicon/english-inflection";
 import { findHeadwordRanges } from "../lexicon/headword-ranges";
 import { createIrregularFormLookup } from "../lexicon/irregular-forms";

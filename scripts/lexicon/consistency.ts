@@ -1,4 +1,4 @@
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import { findHeadwordRanges } from "./headword-ranges";
 import { createIrregularFormLookup, listIrregularForms } from "./irregular-forms";
 import type { Lexicon } from "./read-lexicon";

@@ -1,4 +1,4 @@
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import type { Lexicon } from "./read-lexicon";
 import type { IrregularFormRow } from "./rows";
 import type { Located } from "./tsv";

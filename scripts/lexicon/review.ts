@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import zlib from "node:zlib";
-import { groupBy, uniqueBy } from "../collections";
+import { groupBy, uniqueBy } from "../../core/collections";
 import type { PersianTerm } from "./columns";
 import type { Lexicon } from "./read-lexicon";
 import { getReadingKey } from "./transliteration";
@@ -35,7 +35,7 @@ export async function listUnknownTokens(lexicon: Lexicon): Promise<string[]> {
     );
 }
 
-/** Lists the Persian spellings with more than one reading: homographs, or slips. */
+/** Lists the Persian spellings with more than one reading: homographs, or errors. */
 export function listConflictingReadings(lexicon: Lexicon): string[] {
   return [...groupBy(listPersianTerms(lexicon), ({ spelling }) => spelling)].flatMap(
     ([spelling, terms]) => {

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { normalizeKey } from "../../core/dictionary/normalization";
-import { compareStrings, groupBy } from "../collections";
+import { compareStrings, groupBy } from "../../core/collections";
 import { writeFileAtomically } from "../write-file";
 import { listTsvFiles } from "./tsv";
 

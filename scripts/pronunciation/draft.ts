@@ -1,6 +1,6 @@
 import { dictionary as cmuDictionary } from "cmu-pronouncing-dictionary";
 import type { Accent, PartOfSpeech } from "../../core/dictionary/types";
-import { groupBy } from "../collections";
+import { groupBy } from "../../core/collections";
 import type { PronunciationRow } from "../lexicon/rows";
 import { selectPronunciation } from "../lexicon/sense-pronunciation";
 import { parseArpabet } from "./arpabet";

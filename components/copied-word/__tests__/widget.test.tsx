@@ -1,12 +1,12 @@
 import { screen } from "expo-router/testing-library";
 import { REFRESH_LINK_WINDOW_MS } from "../../../core/clipboard/copied-word";
-import { advanceTime, operate, renderApp, setConditions } from "../../../dev/testing/render-app";
+import { advanceTime, runAction, renderApp, setConditions } from "../../../dev/testing/render-app";
 
 const REFRESH_URL = "daricheh://copied";
 
 async function copyAndRefresh(device, clipboardText) {
   await setConditions(device, { clipboardText });
-  await operate(() => device.openLink(REFRESH_URL));
+  await runAction(() => device.openLink(REFRESH_URL));
 }
 
 async function returnToApp(device, clipboardText) {

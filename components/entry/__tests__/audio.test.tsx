@@ -4,7 +4,7 @@ import { SILENT_SOUND_DURATION_MS } from "../../../dev/fakes/audio";
 import {
   advanceTime,
   openWord,
-  operate,
+  runAction,
   press,
   renderApp,
   setConditions,
@@ -99,7 +99,7 @@ test("leaving the entry stops its sound", async () => {
 test("a shake cancels a download", async () => {
   const device = await openWithConditions(WORD_WITHOUT_CLIP, { audioProvider: "slow" });
   await press(PLAY_US);
-  await operate(device.move);
+  await runAction(device.move);
   await advanceTime(10_000);
   expect(device.getState().playedSounds).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { SAMPLE_EXAMPLES } from "../../../dev/fakes/providers";
 import {
   advanceTime,
   openWord,
-  operate,
+  runAction,
   press,
   renderApp,
   setConditions,
@@ -52,7 +52,7 @@ describe("copying and sharing", () => {
   test("a long press copies the sense without direction marks", async () => {
     const device = await renderApp();
     await openWord("apple");
-    await operate(() => fireEvent(screen.getByRole("link", { name: "سیب" }), "longPress"));
+    await runAction(() => fireEvent(screen.getByRole("link", { name: "سیب" }), "longPress"));
     expect(device.getState()).toMatchObject({ clipboardText: "سیب", hapticCount: 1 });
     expect(screen.getByText("Meaning copied")).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe("copying and sharing", () => {
   test("a screen reader action copies the sense", async () => {
     const device = await renderApp();
     await openWord("apple");
-    await operate(() =>
+    await runAction(() =>
       fireEvent(screen.getByRole("link", { name: "سیب" }), "accessibilityAction")
     );
     expect(device.getState().clipboardText).toBe("سیب");

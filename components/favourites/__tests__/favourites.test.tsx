@@ -5,7 +5,7 @@ import {
   getRow,
   listRowHeadwords,
   openWord,
-  operate,
+  runAction,
   press,
   renderApp,
   selectTab,
@@ -24,7 +24,7 @@ async function openFavourites(words = WORDS) {
 }
 
 function removeRow(headword) {
-  return operate(() => fireEvent(getRow(headword), "accessibilityAction"));
+  return runAction(() => fireEvent(getRow(headword), "accessibilityAction"));
 }
 
 test("acceptance check 5: a starred word is listed, and undo restores it after removal", async () => {
@@ -35,7 +35,7 @@ test("acceptance check 5: a starred word is listed, and undo restores it after r
   await selectTab("Favourites");
   expect(listRowHeadwords()).toEqual(["light"]);
 
-  await operate(() => fireEvent(getRow("light"), "swipeableOpen"));
+  await runAction(() => fireEvent(getRow("light"), "swipeableOpen"));
   expect(screen.getByText("Tap the star on any word to keep it here.")).toBeOnTheScreen();
 
   await press("Undo");

@@ -15,7 +15,7 @@ import {
   listRowHeadwords,
   listRowLabels,
   openWord,
-  operate,
+  runAction,
   press,
   renderApp,
   selectTab,
@@ -93,7 +93,7 @@ test("going back to an entry is not another view", async () => {
 
 test("a swipe deletes its row", async () => {
   await openHistory(listViews(2));
-  await operate(() => fireEvent(getRow("word0"), "swipeableOpen"));
+  await runAction(() => fireEvent(getRow("word0"), "swipeableOpen"));
   expect(listRowHeadwords()).toEqual(["word1"]);
 });
 
@@ -112,7 +112,7 @@ test("a day in an earlier year is headed by its full date", async () => {
 test("a failed delete brings the row back with a toast", async () => {
   const device = await openHistory(listViews(1));
   await setConditions(device, { canWriteUserData: false });
-  await operate(() => fireEvent(getRow("word0"), "accessibilityAction"));
+  await runAction(() => fireEvent(getRow("word0"), "accessibilityAction"));
   expect(listRowHeadwords()).toEqual(["word0"]);
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 import { createEntryUrl } from "../../../core/links";
 import {
   getSearchField,
-  operate,
+  runAction,
   press,
   renderApp,
   selectTab,
@@ -30,7 +30,7 @@ describe("links", () => {
     const device = await renderApp();
     await selectTab("Settings");
     await press("About and data credits");
-    await operate(() => device.openLink(RIVER_URL));
+    await runAction(() => device.openLink(RIVER_URL));
     expectEntry("river");
     await press("Back");
     expect(screen).toHavePathname("/");
@@ -39,7 +39,7 @@ describe("links", () => {
   test("links work with the phone's native tabs", async () => {
     const device = await renderApp({ TabNavigator: NativeTabNavigator, launchUrl: RIVER_URL });
     expectEntry("river");
-    await operate(() => device.openLink("daricheh://favourites"));
+    await runAction(() => device.openLink("daricheh://favourites"));
     expect(screen).toHavePathname("/favourites");
   });
 
@@ -74,7 +74,7 @@ describe("system search", () => {
     const [result] = device.getState().indexedWords;
     expect(result).toMatchObject({ title: "river", description: expect.stringContaining("رود") });
 
-    await operate(() => device.openLink(result.url));
+    await runAction(() => device.openLink(result.url));
 
     expectEntry("river");
   });
@@ -82,7 +82,7 @@ describe("system search", () => {
   test("an index failure does not break lookup", async () => {
     const device = await renderApp();
     await setConditions(device, { canWriteIndex: false });
-    await operate(() => device.openLink(RIVER_URL));
+    await runAction(() => device.openLink(RIVER_URL));
     expectEntry("river");
   });
 });
@@ -103,7 +103,7 @@ describe("icon shortcuts", () => {
   test("New search clears the field", async () => {
     const device = await renderApp();
     await typeText("apple");
-    await operate(() => device.openLink(device.getState().shortcuts[0].url));
+    await runAction(() => device.openLink(device.getState().shortcuts[0].url));
     expect(getSearchField()).toHaveDisplayValue("");
   });
 

@@ -13,7 +13,7 @@ import {
   getSearchField,
   listRowHeadwords,
   openWord,
-  operate,
+  runAction,
   press,
   renderApp,
   selectTab,
@@ -29,7 +29,7 @@ const blurField = jest.mocked(TextInput.prototype.blur);
 async function shake(device) {
   focusField.mockClear();
   blurField.mockClear();
-  await operate(device.move);
+  await runAction(device.move);
   await advanceTime(500);
 }
 
@@ -69,7 +69,7 @@ describe("effect", () => {
     const device = await renderApp();
     await openWord("apple");
     focusField.mockClear();
-    await operate(device.move);
+    await runAction(device.move);
     expect(focusField).not.toHaveBeenCalled();
   });
 
@@ -161,7 +161,7 @@ describe("sensor and setting", () => {
     );
     const device = await renderApp({ TabNavigator });
     handleRender.mockClear();
-    await operate(() =>
+    await runAction(() =>
       device.move(synthesizeShake({ ...TYPICAL_SHAKE, amplitudeG: 1 }, createRandom(1)))
     );
     expect(handleRender).not.toHaveBeenCalled();

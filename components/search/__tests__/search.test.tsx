@@ -47,8 +47,6 @@ test("acceptance check 1: offline, apple is listed first and opens with IPA and 
 test("acceptance check 2: the Arabic yeh finds the same right-aligned results", async () => {
   await renderApp();
   await typeText("سیب");
-  // The rows below the screen's edge are drawn one frame later.
-  await advanceTime();
   const expectedLabels = listRowLabels();
 
   await typeText("س\u064Aب");
